@@ -1,0 +1,3 @@
+import { setRole } from './setRole.js';
+
+export const functionDefinitions = { setRole };

@@ -1,0 +1,20 @@
+import { createAccountAdapters } from './account/index.js';
+import { createCallAdapters } from './call/index.js';
+import { createDeviceAdapters } from './device/index.js';
+import { createMediaAdapters } from './media/index.js';
+import { createNoteAdapters } from './notes/index.js';
+import { createReportAdapters } from './reports/index.js';
+import { createViewingAdapters } from './viewings/index.js';
+
+/** The phone's implementation of every device capability that services and screens use. */
+export function createPhoneAdapters() {
+  return {
+    ...createDeviceAdapters(),
+    ...createMediaAdapters(),
+    ...createViewingAdapters(),
+    ...createCallAdapters(),
+    ...createNoteAdapters(),
+    ...createReportAdapters(),
+    ...createAccountAdapters(),
+  };
+}

@@ -1,0 +1,6 @@
+import { useContext } from 'react';
+import { ServicesContext } from '../context/ServicesContext.js';
+
+export function useServices() {
+  return useContext(ServicesContext);
+}

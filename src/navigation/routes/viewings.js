@@ -1,0 +1,3 @@
+export const viewingRoutes = [];
+
+export const publicViewingRoutes = [];

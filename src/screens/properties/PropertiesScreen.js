@@ -1,0 +1,3 @@
+export function PropertiesScreen() {
+  return null;
+}
