@@ -1,3 +1,5 @@
-export function createReportServices() {
-  return {};
+import { createReportService } from './reports.js';
+
+export function createReportServices(dependencies) {
+  return { reports: createReportService(dependencies) };
 }
