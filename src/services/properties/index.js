@@ -1,3 +1,5 @@
-export function createPropertyServices() {
-  return {};
+import { createPropertyService } from './properties.js';
+
+export function createPropertyServices(dependencies) {
+  return { properties: createPropertyService(dependencies) };
 }
