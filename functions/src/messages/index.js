@@ -1,1 +1,4 @@
-export const functionDefinitions = {};
+import { openThread } from './openThread.js';
+import { summarizeMessage } from './summarizeMessage.js';
+
+export const functionDefinitions = { openThread, summarizeMessage };
