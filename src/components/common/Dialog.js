@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing, tones } from '../../theme/index.js';
+import { AppText } from './AppText.js';
+import { Button } from './Button.js';
+import { IconCircle } from './IconCircle.js';
+import { Overlay } from './Overlay.js';
+
+/** Asks for confirmation. A destructive dialog's `message` names the consequence. */
+export function Dialog({
+  isVisible,
+  icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  isBusy = false,
+  onConfirm,
+  onCancel,
+}) {
+  const iconColors = isDestructive ? { color: colors.danger, fill: tones.red.fill } : {};
+
+  return (
+    <Overlay isVisible={isVisible} label={title} onClose={onCancel} style={styles.overlay}>
+      <View style={styles.dialog}>
+        {icon ? <IconCircle name={icon} size={52} {...iconColors} /> : null}
+        <AppText role="heading" variant="h4">
+          {title}
+        </AppText>
+        <AppText variant="bodySmall">{message}</AppText>
+        <View style={styles.actions}>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isBusy={isBusy}
+            onPress={onConfirm}
+          />
+          <Button label={cancelLabel} variant="outline" disabled={isBusy} onPress={onCancel} />
+        </View>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { justifyContent: 'center', paddingHorizontal: spacing.xl },
+  dialog: {
+    gap: spacing.sm,
+    padding: spacing.xl,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  actions: { gap: spacing.sm, marginTop: spacing.md },
+});

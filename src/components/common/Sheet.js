@@ -1,0 +1,73 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, spacing } from '../../theme/index.js';
+import { AppText } from './AppText.js';
+import { IconButton } from './IconButton.js';
+import { Overlay } from './Overlay.js';
+
+/** A bottom sheet whose content scrolls between its title and its `footer`. */
+export function Sheet({
+  isVisible,
+  title,
+  subtitle,
+  footer,
+  onClose,
+  onDismissed,
+  contentStyle,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Overlay
+      isVisible={isVisible}
+      label={title}
+      onClose={onClose}
+      onDismissed={onDismissed}
+      style={styles.overlay}
+    >
+      <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.md }]}>
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <AppText role="heading" variant="h4" numberOfLines={2}>
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="label" color={colors.secondary}>
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, contentStyle]}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.gutter,
+    paddingBottom: spacing.sm,
+  },
+  titles: { flex: 1 },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+});
