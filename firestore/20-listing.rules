@@ -64,7 +64,7 @@ match /media/{mediaId} {
   }
 
   function isImageFile(data) {
-    return data.mimeType in ['image/jpeg', 'image/png', 'image/webp']
+    return data.mimeType == 'image/jpeg'
       && isIntBetween(data.sizeBytes, 1, 15 * 1024 * 1024)
       && data.pageCount == null;
   }

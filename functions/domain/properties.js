@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { CURRENCY_CODE_PATTERN } from './currencies.js';
+import { FILE_NAME_MAX_LENGTH } from './media.js';
 import { RENT_PERIODS, rentAmountSchema } from './rent.js';
 import { createTextSchema } from './schemas.js';
 
@@ -8,7 +9,6 @@ export const TITLE_MAX_LENGTH = 80;
 export const ADDRESS_MAX_LENGTH = 200;
 export const DESCRIPTION_MAX_LENGTH = 2000;
 export const MAX_ROOM_COUNT = 20;
-export const MEDIA_NAME_MAX_LENGTH = 120;
 
 const roomCountSchema = z.int().min(0).max(MAX_ROOM_COUNT);
 
@@ -37,7 +37,7 @@ export const floorplanNameSchema = z.object({
   name: singleLineSchema.pipe(
     createTextSchema({
       minLength: 1,
-      maxLength: MEDIA_NAME_MAX_LENGTH,
+      maxLength: FILE_NAME_MAX_LENGTH,
       tooShortMessage: 'Enter a name',
     }),
   ),
