@@ -13,7 +13,7 @@ export const PNG_MIME_TYPE = 'image/png';
 export const PDF_MIME_TYPE = 'application/pdf';
 
 export const JPEG_QUALITY = 80;
-export const THUMBNAIL_LONG_EDGE_PX = 720;
+export const THUMBNAIL_LONG_EDGE_PX = 800;
 
 /** The kinds of file that the app uploads. Floorplans keep more pixels for their small print. */
 export const UPLOAD_KINDS = {

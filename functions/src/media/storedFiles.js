@@ -1,5 +1,13 @@
+import { logger } from 'firebase-functions/logger';
+import { AppError } from '../../domain/errors.js';
 import { getThumbnailKey, parseStorageKey } from '../../domain/storageKeys.js';
 import { deleteDocuments } from '../core/documents.js';
+
+/** For `objectStore.method().catch(throwStoreUnavailable)` where a client waits and can retry. */
+export function throwStoreUnavailable(error) {
+  logger.error('An object store request failed', error);
+  throw new AppError('unavailable', 'The object store is unavailable');
+}
 
 /** The record that proves to rules and functions that the server has stored `storageKey`. */
 export function getUploadReference(context, storageKey) {
@@ -10,7 +18,7 @@ export async function removeObjects({ objectStore }, storageKey) {
   await Promise.all([
     objectStore.remove(storageKey),
     objectStore.remove(getThumbnailKey(storageKey)),
-  ]);
+  ]).catch(throwStoreUnavailable);
 }
 
 /**

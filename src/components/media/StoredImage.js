@@ -43,7 +43,9 @@ export function StoredImage({
   return (
     <View
       style={[styles.frame, !isLoaded && styles.placeholder, style]}
-      {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
+      {...(label
+        ? { accessible: true, role: 'img', 'aria-label': label }
+        : { 'aria-hidden': true })}
     >
       {isUnavailable && (
         <MaterialDesignIcons
