@@ -6,6 +6,9 @@ export const RECONNECT_TIMEOUT_MS = 30 * SECOND_MS;
 export const SDP_MAX_LENGTH = 50_000;
 export const MAX_CANDIDATE_COUNT = 100;
 
+/** The edge of the square copy of a captured frame that is checked for being blank. */
+export const FRAME_SAMPLE_SIZE_PX = 32;
+
 /** The host sends one copy per tenant, so each row keeps the total within a 4 Mbit/s uplink. */
 const HOST_VIDEO_PROFILES = [
   { maxTenantCount: 1, maxBitrate: 1_500_000, shortEdgePx: 720, maxFramerate: 30 },
