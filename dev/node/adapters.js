@@ -1,0 +1,13 @@
+import { randomUUID } from 'node:crypto';
+
+/**
+ * The Node implementation of the adapters that services use.
+ * @param {{directory: string, isOnline: () => boolean}} device `directory` is the app's storage.
+ */
+export function createNodeAdapters(device) {
+  return {
+    createId: randomUUID,
+    getDeviceCurrencyCode: () => 'GBP',
+    getDeviceTimeZone: () => 'Europe/London',
+  };
+}

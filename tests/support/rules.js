@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { afterAll, beforeAll, expect } from '@jest/globals';
+import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
+import { ROOT_DIRECTORY } from '../../dev/stack/settings.js';
+import { createProjectId } from './projects.js';
+import { stackSettings } from './stack.js';
+import { createUserFields } from './users.js';
+
+export async function expectAllowed(operation) {
+  await expect(operation.then(() => 'allowed')).resolves.toBe('allowed');
+}
+
+export async function expectDenied(operation) {
+  await expect(operation).rejects.toMatchObject({ code: 'permission-denied' });
+}
+
+/** Call at the top of a test file. It loads the real rules into a project without triggers. */
+export function setUpRules() {
+  let environment;
+
+  beforeAll(async () => {
+    // The SDK logs every denial, and these tests expect them.
+    setLogLevel('silent');
+    environment = await initializeTestEnvironment({
+      projectId: createProjectId(),
+      firestore: {
+        host: stackSettings.host,
+        port: stackSettings.ports.firestore,
+        rules: await readFile(path.join(ROOT_DIRECTORY, 'firestore.rules'), 'utf8'),
+      },
+    });
+  });
+  afterAll(() => environment.cleanup());
+
+  /** Writes `{ path: fields }` with the rules off. */
+  function seed(documents) {
+    return environment.withSecurityRulesDisabled((context) => {
+      const firestore = context.firestore();
+      const batch = writeBatch(firestore);
+      for (const [documentPath, fields] of Object.entries(documents)) {
+        batch.set(doc(firestore, documentPath), fields);
+      }
+      return batch.commit();
+    });
+  }
+
+  return {
+    seed,
+
+    /** A client for `userId`, or a signed-out one for null. `claims` go into the ID token. */
+    getFirestore(userId, claims) {
+      const context = userId
+        ? environment.authenticatedContext(userId, claims)
+        : environment.unauthenticatedContext();
+      return context.firestore();
+    },
+
+    /** Seeds a `users` document and returns its ID. */
+    async createUser(fields) {
+      const userId = randomUUID();
+      await seed({ [`users/${userId}`]: createUserFields(fields) });
+      return userId;
+    },
+  };
+}
