@@ -1,23 +1,27 @@
-import Toast from 'react-native-toast-message';
+import { createStore } from 'zustand/vanilla';
 import { getErrorMessage } from './errorMessages/index.js';
 
-const TOAST_DURATION_MS = 3500;
-const ACTION_TOAST_DURATION_MS = 6000;
+/** `toast` is the current message. `hostIds` lists the mounted ToastHosts, topmost last. */
+export const toastStore = createStore(() => ({ toast: null, hostIds: [] }));
 
 /** Shows a confirmation. `action` is an optional `{ label, onPress }`, such as Undo. */
 export function showToast(message, action) {
-  Toast.show({
-    type: 'success',
-    text1: message,
-    props: { action },
-    visibilityTime: action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
-  });
+  toastStore.setState({ toast: { message, action, isError: false } });
 }
 
 export function showErrorToast(error) {
-  Toast.show({
-    type: 'error',
-    text1: getErrorMessage(error),
-    visibilityTime: ACTION_TOAST_DURATION_MS,
-  });
+  toastStore.setState({ toast: { message: getErrorMessage(error), isError: true } });
+}
+
+export function hideToast() {
+  toastStore.setState({ toast: null });
+}
+
+/** Makes `hostId` the topmost host, and returns the function that unregisters it. */
+export function registerToastHost(hostId) {
+  toastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+  return () => {
+    toastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+    if (toastStore.getState().hostIds.length === 0) hideToast();
+  };
 }

@@ -1,28 +1,39 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useId } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast from 'react-native-toast-message';
+import { useStore } from 'zustand';
 import { colors, radii, shadows, sizes, spacing } from '../../theme/index.js';
+import { hideToast, registerToastHost, toastStore } from '../../utils/toast.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { PressableArea } from './PressableArea.js';
 
-const TOAST_ICONS = {
-  success: { name: 'check-circle', color: colors.successOnDark },
-  error: { name: 'alert-circle', color: colors.warningOnDark },
-};
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 6000;
+const HEADER_HEIGHT = 60;
 
-function renderToast({ type, text1: message, props, isVisible, hide }) {
-  if (!isVisible) return null;
-  const action = props?.action;
+function Toast({ toast }) {
+  const insets = useSafeAreaInsets();
+  const { message, action, isError } = toast;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const durationMs = toast.isError || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timeout = setTimeout(hideToast, durationMs);
+    return () => clearTimeout(timeout);
+  }, [toast]);
 
   function runAction() {
-    hide();
+    hideToast();
     action.onPress();
   }
 
   return (
-    <View role="alert" aria-live="polite" style={styles.toast}>
-      <Icon {...TOAST_ICONS[type]} />
+    <View role="alert" style={[styles.toast, { top: insets.top + HEADER_HEIGHT }]}>
+      <Icon
+        name={isError ? 'alert-circle' : 'check-circle'}
+        color={isError ? colors.warningOnDark : colors.successOnDark}
+      />
       <AppText variant="label" weight="medium" color={colors.onDark} style={styles.message}>
         {message}
       </AppText>
@@ -37,27 +48,33 @@ function renderToast({ type, text1: message, props, isVisible, hide }) {
   );
 }
 
-const TOAST_RENDERERS = { success: renderToast, error: renderToast };
-
-/** Shows what `showToast` and `showErrorToast` send, below the screen's header. */
+/**
+ * Shows the current toast. A Modal covers the app's own host, so each overlay mounts one too, and
+ * a toast moves to the host beneath when its overlay closes.
+ */
 export function ToastHost() {
-  const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_RENDERERS} topOffset={insets.top + 60} />;
+  const hostId = useId();
+  const { toast, hostIds } = useStore(toastStore);
+  useEffect(() => registerToastHost(hostId), [hostId]);
+
+  return toast && hostIds.at(-1) === hostId ? <Toast toast={toast} /> : null;
 }
 
 const styles = StyleSheet.create({
   toast: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    pointerEvents: 'box-none',
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'stretch',
     gap: spacing.md,
     minHeight: sizes.control,
-    marginHorizontal: spacing.gutter,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.control,
     backgroundColor: colors.navyRaised,
     ...shadows.raised,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { flex: 1, pointerEvents: 'none', paddingVertical: spacing.md },
   action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
 });
