@@ -20,3 +20,17 @@ export function getReportStatus({ state, pdfKey }) {
   if (state === 'ready' || state === 'failed') return state;
   return pdfKey ? 'updating' : 'preparing';
 }
+
+export function countSentiments(comments) {
+  return {
+    positives: comments.filter(({ sentiment }) => sentiment === 'positive').length,
+    concerns: comments.filter(({ sentiment }) => sentiment === 'concern').length,
+  };
+}
+
+/** The display text of an entry of `summaryJson.answers`. */
+export function formatAnswer({ type, value }) {
+  if (value === null) return 'Not answered';
+  if (type === 'yesno') return value === 'yes' ? 'Yes' : 'No';
+  return type === 'scale' ? `${value} out of 5` : value;
+}
