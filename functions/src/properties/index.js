@@ -1,1 +1,4 @@
-export const functionDefinitions = {};
+import { deleteProperty } from './deleteProperty.js';
+import { removeDeletedMediaFile } from './removeDeletedMediaFile.js';
+
+export const functionDefinitions = { deleteProperty, removeDeletedMediaFile };

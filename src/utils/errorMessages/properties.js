@@ -1,1 +1,10 @@
-export const propertyErrorMessages = {};
+import { formatCount } from '../../../functions/domain/text.js';
+
+export const propertyErrorMessages = {
+  'photo-required': 'Add at least one photo',
+  'property-deleted': 'This property was deleted on another device, so it can’t be saved.',
+  'property-save-refused':
+    'We couldn’t save this property. Check in Settings that your role is Landlord, then try again.',
+  'property-media-limit': ({ kind, excessCount }) =>
+    `More files were added on another device. Remove ${formatCount(excessCount, kind)} to save.`,
+};
