@@ -1,4 +1,5 @@
 import { HOUR_MS, SECOND_MS } from './time.js';
+import { DELETED_USER_NAME } from './users.js';
 
 export const COMMENT_MAX_LENGTH = 500;
 export const FEEDBACK_NOTE_MAX_LENGTH = 300;
@@ -41,4 +42,12 @@ export function getVideoOffsetSec(viewing, now) {
 export function canEditAnswers(viewing, now) {
   if (viewing.status === 'live') return true;
   return viewing.status === 'ended' && now < viewing.endedAt + ANSWER_EDIT_WINDOW_MS;
+}
+
+/** `{ displayName, isDeleted }` of a comment's author. Tenants know each other by first name. */
+export function getCommentAuthor(viewing, authorId) {
+  const participant = viewing.participants[authorId];
+  if (!participant) return { displayName: 'Former guest', isDeleted: true };
+  const displayName = participant.isDeleted ? DELETED_USER_NAME : participant.firstName;
+  return { displayName, isDeleted: participant.isDeleted };
 }

@@ -1,1 +1,3 @@
-export const functionDefinitions = {};
+import { removeScreenshotFile } from './removeScreenshotFile.js';
+
+export const functionDefinitions = { removeScreenshotFile };

@@ -1,0 +1,89 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getCommentAuthor } from '../../../functions/domain/notes.js';
+import { AppText } from '../../components/common/AppText.js';
+import { CategoryBadge } from '../../components/notes/CategoryBadge.js';
+import { useComments } from '../../hooks/notes/useComments.js';
+import { useSession } from '../../hooks/useSession.js';
+import { colors, radii, spacing } from '../../theme/index.js';
+
+const VISIBLE_COMMENT_COUNT = 2;
+const VISIBLE_DURATION_MS = 30_000;
+const SEND_STATE_LABELS = { sending: 'Sending…', failed: 'Not sent', refused: 'Not sent' };
+
+function OverlayComment({ comment, authorName, isLarge }) {
+  const [hasExpired, setHasExpired] = useState(false);
+  const stateLabel = SEND_STATE_LABELS[comment.sendState];
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setHasExpired(true), VISIBLE_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  if (hasExpired && !stateLabel) return null;
+  return (
+    <View style={styles.comment}>
+      <View style={styles.heading}>
+        <CategoryBadge comment={comment} />
+        <AppText
+          variant={isLarge ? 'bodySmall' : 'caption'}
+          color={colors.onDark}
+          numberOfLines={1}
+          style={styles.name}
+        >
+          {authorName}
+        </AppText>
+        {stateLabel ? (
+          <AppText variant="caption" color={colors.warningOnDark}>
+            {stateLabel}
+          </AppText>
+        ) : null}
+      </View>
+      <AppText
+        variant={isLarge ? 'h4' : 'bodySmall'}
+        weight="medium"
+        color={colors.onDark}
+        numberOfLines={isLarge ? 3 : 2}
+      >
+        {comment.text}
+      </AppText>
+    </View>
+  );
+}
+
+/** The latest comments, for a while, over the video. The host reads them walking, so larger. */
+export function CommentOverlay({ viewing, isHost }) {
+  const { userId } = useSession();
+  const comments = useComments(viewing.id).data.slice(0, VISIBLE_COMMENT_COUNT).reverse();
+
+  return (
+    <View role="log" aria-label="Latest comments" aria-live="polite" style={styles.overlay}>
+      {comments.map((comment) => (
+        <OverlayComment
+          key={comment.id}
+          comment={comment}
+          authorName={
+            comment.authorId === userId
+              ? 'You'
+              : getCommentAuthor(viewing, comment.authorId).displayName
+          }
+          isLarge={isHost}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'none' },
+  comment: {
+    maxWidth: '100%',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.overlay,
+  },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flexShrink: 1 },
+});
