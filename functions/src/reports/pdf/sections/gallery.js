@@ -42,9 +42,14 @@ function splitRows(tiles) {
   return rows;
 }
 
-function createRow(typesetter, tiles) {
-  const justifiedHeight = getJustifiedHeight(tiles);
-  const height = justifiedHeight > MAX_ROW_HEIGHT ? TARGET_ROW_HEIGHT : justifiedHeight;
+/** A row with too few tiles to fill the width is as high as the row above it. */
+function getRowHeight(rows, rowIndex) {
+  if (rowIndex < 0) return TARGET_ROW_HEIGHT;
+  const justifiedHeight = getJustifiedHeight(rows[rowIndex]);
+  return justifiedHeight > MAX_ROW_HEIGHT ? getRowHeight(rows, rowIndex - 1) : justifiedHeight;
+}
+
+function createRow(typesetter, tiles, height) {
   const elements = [];
   let captionHeight = 0;
   let x = 0;
@@ -65,8 +70,8 @@ function createRow(typesetter, tiles) {
  * @param {{image?: object, caption: string, missingText?: string}[]} tiles
  */
 export function createGallery(typesetter, tiles, continuationHeading) {
-  return splitRows(tiles).map((rowTiles, rowIndex) => ({
-    ...createRow(typesetter, rowTiles),
+  return splitRows(tiles).map((rowTiles, rowIndex, rows) => ({
+    ...createRow(typesetter, rowTiles, getRowHeight(rows, rowIndex)),
     spaceBefore: rowIndex === 0 ? 0 : TILE_GAP,
     continuationHeading,
   }));

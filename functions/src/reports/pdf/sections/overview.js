@@ -34,7 +34,10 @@ function createTitleBlock({ createText }, { property, tenantName, viewedAt, time
 function createScore({ createText }, rating) {
   if (rating === null) return [createText('Not rated', textStyles.heading, { x: 13, y: 16 })];
   const figure = createText(String(rating), textStyles.figure, { x: 13, y: 10 });
-  const scale = createText(`/${MAX_RATING}`, textStyles.secondary, { x: 14 + figure.width, y: 23 });
+  const scale = createText(`/${MAX_RATING}`, textStyles.secondary, {
+    x: 13 + figure.width,
+    y: 23.5,
+  });
   return [figure, scale];
 }
 

@@ -65,11 +65,15 @@ function createUnshownRoomsNotice(typesetter, roomTags, hasRoomRecord) {
   return { ...notice, spaceBefore: 16 };
 }
 
-/** Room by room: the listing beside the captures, then the listed rooms that have no capture. */
+/** The listed rooms that were not shown, each captured room, then the other rooms shown. */
 export function createRoomsSection(typesetter, content) {
-  const blocks = [...ROOM_TAGS, null].flatMap((roomTag) =>
-    createRoomGallery(typesetter, content, roomTag),
-  );
+  const { shownRoomTags, unshownRoomTags } = classifyUncapturedRooms(content);
+  const blocks = [];
+  if (unshownRoomTags.length > 0) {
+    blocks.push(
+      createUnshownRoomsNotice(typesetter, unshownRoomTags, content.shownRooms.length > 0),
+    );
+  }
   if (content.screenshots.length === 0) {
     blocks.push(
       createHeading(typesetter, 'Captures'),
@@ -77,19 +81,14 @@ export function createRoomsSection(typesetter, content) {
     );
   }
 
-  const { shownRoomTags, unshownRoomTags } = classifyUncapturedRooms(content);
   const tiles = shownRoomTags.map((roomTag) => ({
     image: getListingImage(content, roomTag),
     caption: ROOM_LABELS[roomTag],
     missingText: 'No photo',
   }));
-  blocks.push(
+  return [
+    ...blocks,
+    ...[...ROOM_TAGS, null].flatMap((roomTag) => createRoomGallery(typesetter, content, roomTag)),
     ...createGallerySection(typesetter, { title: 'Also shown', aside: 'Listing photos', tiles }),
-  );
-  if (unshownRoomTags.length > 0) {
-    blocks.push(
-      createUnshownRoomsNotice(typesetter, unshownRoomTags, content.shownRooms.length > 0),
-    );
-  }
-  return blocks;
+  ];
 }

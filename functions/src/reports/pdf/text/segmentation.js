@@ -1,6 +1,8 @@
 const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
 const wordSegmenter = new Intl.Segmenter('en', { granularity: 'word' });
 
+/** A word ends at a space, or after a hyphen between letters. */
+const SPACE_OR_WORD = / |[^ ]*?\p{L}-(?=\p{L})|[^ ]+/gu;
 const SCRIPTS_WITHOUT_SPACES = /[\p{sc=Han}\p{sc=Hira}\p{sc=Kana}\p{sc=Thai}]/u;
 const CLOSING_PUNCTUATION = /^[\p{Pe}\p{Pf}\p{Po}]/u;
 const OPENING_PUNCTUATION = /[\p{Ps}\p{Pi}]$/u;
@@ -38,7 +40,7 @@ function splitByDictionary(text, startIndex) {
 
 /** Splits a paragraph wherever a line may break. Each `{ text, index }` is a word or one space. */
 export function splitWords(paragraph) {
-  return [...paragraph.matchAll(/ |[^ ]+/g)].flatMap(({ 0: text, index }) =>
+  return [...paragraph.matchAll(SPACE_OR_WORD)].flatMap(({ 0: text, index }) =>
     SCRIPTS_WITHOUT_SPACES.test(text) ? splitByDictionary(text, index) : [{ text, index }],
   );
 }
