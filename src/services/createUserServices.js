@@ -7,6 +7,7 @@ import { createMessageServices } from './messages/index.js';
 import { createNoteServices } from './notes/index.js';
 import { createOutboxServices } from './outbox/index.js';
 import { createPropertyServices } from './properties/index.js';
+import { createQuestionnaireServices } from './questionnaires/index.js';
 import { createReportServices } from './reports/index.js';
 import { createProfileService } from './users/profile.js';
 import { createViewingServices } from './viewings/index.js';
@@ -16,6 +17,7 @@ const AREA_FACTORIES = [
   createMediaServices,
   createOutboxServices,
   createPropertyServices,
+  createQuestionnaireServices,
   createViewingServices,
   createCallServices,
   createNoteServices,

@@ -5,6 +5,11 @@ import { Icon } from './Icon.js';
 import { PressableArea } from './PressableArea.js';
 
 const UNSELECTED_COLORS = { fill: colors.card, text: colors.heading, border: colors.cardBorder };
+const UNSELECTED_DARK_COLORS = {
+  fill: colors.controlOnDark,
+  text: colors.onDark,
+  border: colors.transparent,
+};
 const TINT_TONE = { fill: colors.tint, text: colors.primary };
 export const SOLID_CHIP_TONE = {
   fill: colors.primary,
@@ -18,13 +23,15 @@ export function Chip({
   count,
   icon,
   isSelected = false,
+  isDark = false,
   tone = TINT_TONE,
   role = 'radio',
   disabled = false,
   style,
   ...pressableProps
 }) {
-  const { fill, text, border = text } = isSelected ? tone : UNSELECTED_COLORS;
+  const unselectedColors = isDark ? UNSELECTED_DARK_COLORS : UNSELECTED_COLORS;
+  const { fill, text, border = text } = isSelected ? tone : unselectedColors;
 
   return (
     <PressableArea

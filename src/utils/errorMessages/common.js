@@ -8,6 +8,7 @@ export const commonErrorMessages = {
   'permission-denied': 'You don’t have access to this.',
   'not-found': 'This is no longer available.',
   'invalid-argument': 'Some of those details aren’t valid. Check them and try again.',
+  'document-unreadable': 'This PDF couldn’t be opened.',
   'rate-limited': 'You’ve done that a lot in a short time. Try again later.',
   'email-unverified': 'Verify your e-mail address first.',
   'account-deleted': 'This account has been deleted.',

@@ -1,0 +1,5 @@
+import { PdfView } from './PdfView.js';
+
+export function createPdfAdapters() {
+  return { PdfView };
+}
