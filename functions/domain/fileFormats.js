@@ -1,4 +1,6 @@
-const PDF_HEADER_MAX_OFFSET = 1024;
+/** `detectFormat` and `canBeTransparent` read no further. A PDF may start anywhere in this range. */
+export const HEADER_BYTE_COUNT = 1024;
+
 const JPEG_START_OF_SCAN = 0xda;
 const JPEG_END_OF_IMAGE = '\xff\xd9';
 const HEIC_BRANDS = ['heic', 'heix', 'hevc', 'hevx', 'heim', 'heis', 'mif1', 'msf1'];
@@ -36,7 +38,7 @@ export function detectFormat(bytes) {
   if (hasTextAt(bytes, 0, 'GIF8')) return 'gif';
   if (hasTextAt(bytes, 4, 'ftypavif')) return 'avif';
   if (HEIC_BRANDS.some((brand) => hasTextAt(bytes, 4, `ftyp${brand}`))) return 'heic';
-  if (readText(bytes, 0, PDF_HEADER_MAX_OFFSET).includes('%PDF-')) return 'pdf';
+  if (readText(bytes, 0, HEADER_BYTE_COUNT).includes('%PDF-')) return 'pdf';
   return null;
 }
 

@@ -1,10 +1,10 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 import { Image } from 'expo-image';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppError } from '../../../functions/domain/errors.js';
 import { useImageSource } from '../../hooks/media/useImageSource.js';
 import { colors } from '../../theme/index.js';
+import { Icon } from '../common/Icon.js';
 
 const FADE_DURATION_MS = 150;
 const PLACEHOLDER_ICON_SIZE = 24;
@@ -48,7 +48,7 @@ export function StoredImage({
         : { 'aria-hidden': true })}
     >
       {isUnavailable && (
-        <MaterialDesignIcons
+        <Icon
           name={resolved.error ? 'image-off-outline' : 'image-outline'}
           size={PLACEHOLDER_ICON_SIZE}
           color={colors.inputBorder}

@@ -1,0 +1,38 @@
+import { AppError } from '../../../functions/domain/errors.js';
+
+/** Downloads each stored PDF once. A storage key's content never changes, so no copy goes stale. */
+export function createDocumentCache({ adapters: { fileSystem }, userId, mediaStore }) {
+  const directory = `cache/${userId}`;
+  const pendingLoads = new Map();
+  let isCleared = false;
+
+  async function loadFile(storageKey) {
+    const path = `${directory}/${storageKey.replaceAll('/', '_')}.pdf`;
+    const cachedUri = await fileSystem.getUri(path);
+    if (cachedUri) return cachedUri;
+
+    const url = await mediaStore.getUrl(storageKey);
+    await fileSystem.downloadFile(url, path).catch((error) => {
+      throw new AppError('download-failed', `Cannot download ${storageKey}: ${error.message}`);
+    });
+    // A download can outlast the sign-out that emptied the directory.
+    if (isCleared) await fileSystem.removeDirectory(directory);
+    return fileSystem.getUri(path);
+  }
+
+  return {
+    /** Resolves to a URI on this device. Concurrent calls for one key share a download. */
+    getFileUri(storageKey) {
+      if (!pendingLoads.has(storageKey)) {
+        const load = loadFile(storageKey).finally(() => pendingLoads.delete(storageKey));
+        pendingLoads.set(storageKey, load);
+      }
+      return pendingLoads.get(storageKey);
+    },
+
+    clearDeviceData() {
+      isCleared = true;
+      return fileSystem.removeDirectory(directory);
+    },
+  };
+}

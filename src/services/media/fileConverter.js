@@ -1,0 +1,82 @@
+import PQueue from 'p-queue';
+import { AppError } from '../../../functions/domain/errors.js';
+import { canBeTransparent, HEADER_BYTE_COUNT } from '../../../functions/domain/fileFormats.js';
+import {
+  IMPORT_IMAGE_FORMATS,
+  validateFileEnd,
+  validateFileHeader,
+} from '../../../functions/domain/fileValidation.js';
+import {
+  JPEG_MIME_TYPE,
+  PDF_MIME_TYPE,
+  PNG_MIME_TYPE,
+  UPLOAD_KINDS,
+} from '../../../functions/domain/media.js';
+
+function clamp(value, minimum, maximum) {
+  return Math.min(Math.max(Math.round(value), minimum), maximum);
+}
+
+/** Android throws for a rectangle that exceeds the image by even a rounding error. */
+function clampCropRect(cropRect, { width, height }, rotation) {
+  const [maxWidth, maxHeight] = rotation % 180 === 0 ? [width, height] : [height, width];
+  const originX = clamp(cropRect.originX, 0, maxWidth - 1);
+  const originY = clamp(cropRect.originY, 0, maxHeight - 1);
+  return {
+    originX,
+    originY,
+    width: clamp(cropRect.width, 1, maxWidth - originX),
+    height: clamp(cropRect.height, 1, maxHeight - originY),
+  };
+}
+
+/** Validates files and turns them into LocalFiles. */
+export function createFileConverter({ adapters, localFiles }) {
+  const { fileSystem, convertImage, createId } = adapters;
+  // A decoded 48-megapixel photo takes 190 MB.
+  const conversionQueue = new PQueue({ concurrency: 1 });
+
+  async function addImage({ id, name, mimeType, ...options }) {
+    const { uri, width, height } = await convertImage({ mimeType, ...options }).catch((error) => {
+      throw new AppError('file-unreadable', `The image does not decode: ${error.message}`);
+    });
+    try {
+      return await localFiles.add(uri, { id, name, mimeType, width, height });
+    } finally {
+      await fileSystem.removeTemporaryFile(uri);
+    }
+  }
+
+  async function importFile({ id, uri, name, kind }) {
+    const headerBytes = await fileSystem.readBytes(uri, HEADER_BYTE_COUNT);
+    const sizeBytes = await fileSystem.getSize(uri);
+    const imageFormats = IMPORT_IMAGE_FORMATS;
+    const format = validateFileHeader({ headerBytes, sizeBytes, kind, imageFormats });
+    validateFileEnd(await fileSystem.readBytes(uri), format);
+    if (format === 'pdf') return localFiles.add(uri, { id, name, mimeType: PDF_MIME_TYPE });
+
+    // A phone's JPEG encoder turns transparency black, so the server flattens it onto white.
+    const keepsAlpha = kind !== 'screenshot' && canBeTransparent(headerBytes, format);
+    const mimeType = keepsAlpha ? PNG_MIME_TYPE : JPEG_MIME_TYPE;
+    return addImage({ id, name, mimeType, uri, longEdgePx: UPLOAD_KINDS[kind].longEdgePx });
+  }
+
+  async function cropImage(file, { rotation = 0, cropRect }) {
+    const uri = await localFiles.getUri(file);
+    if (!uri) throw new AppError('local-file-missing', `File ${file.id} is not on this device`);
+    return addImage({
+      id: createId(),
+      name: file.name,
+      mimeType: file.mimeType,
+      uri,
+      rotation,
+      cropRect: cropRect && clampCropRect(cropRect, file, rotation),
+      longEdgePx: Math.max(file.width, file.height),
+    });
+  }
+
+  return {
+    importFile: (source) => conversionQueue.add(() => importFile(source)),
+    cropImage: (file, edit) => conversionQueue.add(() => cropImage(file, edit)),
+  };
+}
