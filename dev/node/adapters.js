@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createMediaAdapters } from './mediaAdapters.js';
 
 /**
  * The Node implementation of the adapters that services use.
@@ -9,5 +10,6 @@ export function createNodeAdapters(device) {
     createId: randomUUID,
     getDeviceCurrencyCode: () => 'GBP',
     getDeviceTimeZone: () => 'Europe/London',
+    ...createMediaAdapters(device),
   };
 }
