@@ -1,3 +1,5 @@
+import { createLocalNotifications } from './localNotifications.js';
+
 export function createAccountAdapters() {
-  return {};
+  return { localNotifications: createLocalNotifications() };
 }
