@@ -14,9 +14,13 @@ export const QUESTION_TYPE_LABELS = {
   text: 'Text',
 };
 
+export function getDistinctOptions(options) {
+  return [...new Set(options.map((option) => option.trim()).filter((option) => option !== ''))];
+}
+
 const optionsSchema = z
   .array(createTextSchema({ maxLength: OPTION_MAX_LENGTH }))
-  .transform((options) => [...new Set(options.filter((option) => option !== ''))])
+  .transform(getDistinctOptions)
   .refine(
     (options) => options.length >= OPTION_MIN_COUNT,
     `Add at least ${OPTION_MIN_COUNT} different options`,

@@ -30,6 +30,7 @@ export function Screen({
   isEdgeToEdge = false,
   isDark = false,
   scrollRef,
+  ScrollViewComponent,
   refreshControl,
   contentStyle,
   style,
@@ -65,6 +66,7 @@ export function Screen({
         <>
           <KeyboardAwareScrollView
             ref={scrollRef}
+            ScrollViewComponent={ScrollViewComponent}
             refreshControl={refreshControl}
             bottomOffset={footerHeight + spacing.xl}
             extraKeyboardSpace={-bottomInset}

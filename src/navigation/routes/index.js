@@ -4,6 +4,7 @@ import { SignInScreen } from '../../screens/auth/SignInScreen.js';
 import { SignUpScreen } from '../../screens/auth/SignUpScreen.js';
 import { VerifyEmailScreen } from '../../screens/auth/VerifyEmailScreen.js';
 import { WelcomeScreen } from '../../screens/auth/WelcomeScreen.js';
+import { QuestionnaireBuilderScreen } from '../../screens/questionnaires/QuestionnaireBuilderScreen.js';
 import { HomeTabs } from '../HomeTabs.js';
 import { callRoutes } from './call.js';
 import { mediaRoutes } from './media.js';
@@ -26,6 +27,7 @@ export const ROUTES_BY_STAGE = {
   home: [
     { name: 'Home', component: HomeTabs },
     { name: 'VerifyEmail', component: VerifyEmailScreen },
+    { name: 'QuestionnaireBuilder', component: QuestionnaireBuilderScreen },
     ...propertyRoutes,
     ...mediaRoutes,
     ...viewingRoutes,
