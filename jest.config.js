@@ -16,6 +16,7 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: SCREEN_TESTS,
+    setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpScreenTests.js'],
   };
 }
 

@@ -3,5 +3,5 @@ import { ensureStack } from '../stack.js';
 
 export default async function startStack() {
   exitOnStopSignal();
-  globalThis.stopTestStack = await ensureStack();
+  globalThis.testStack = await ensureStack();
 }

@@ -1,3 +1,3 @@
 export default async function stopStack() {
-  await globalThis.stopTestStack();
+  await globalThis.testStack.stop();
 }

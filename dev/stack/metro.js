@@ -1,0 +1,45 @@
+import path from 'node:path';
+import { startBackgroundProcess } from './backgroundProcess.js';
+import { assertPortsFree } from './prerequisites.js';
+import { OUTPUT_DIRECTORY, ROOT_DIRECTORY } from './settings.js';
+import { SetupError } from './SetupError.js';
+
+export const EXPO_CLI_PATH = path.join(ROOT_DIRECTORY, 'node_modules/expo/bin/cli');
+export const EXPO_OFFLINE_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+/** Requests the page's script, which makes Metro build it, and reports a build error. */
+export async function buildPreviewBundle({ previewUrl }) {
+  const page = await (await fetch(previewUrl)).text();
+  const [, bundlePath] = page.match(/<script src="([^"]+\.bundle[^"]*)"/);
+  const response = await fetch(new URL(bundlePath, previewUrl));
+  const body = await response.text();
+  if (!response.ok)
+    throw new SetupError(`The preview failed to build: ${JSON.parse(body).message}`);
+}
+
+/**
+ * Starts Metro on `dev/preview`.
+ * @param {{isProduction?: boolean}} [options] A production bundle is minified and has no checks.
+ */
+export async function startPreview({ name, ports }, { isProduction = false } = {}) {
+  await assertPortsFree({ preview: ports.preview }, 'localhost');
+  return startBackgroundProcess({
+    name: 'browser preview',
+    command: process.execPath,
+    args: [
+      ...['--max-old-space-size=1536', '--dns-result-order=ipv4first', EXPO_CLI_PATH],
+      ...['start', 'dev/preview', '--web', '--localhost', '--max-workers', '1'],
+      ...['--port', String(ports.preview)],
+      ...(isProduction ? ['--no-dev', '--minify'] : []),
+    ],
+    env: {
+      ...EXPO_OFFLINE_ENV,
+      EXPO_UNSTABLE_HEADLESS: '1',
+      EXPO_NO_METRO_LAZY: '1',
+      BROWSER: 'none',
+      NODE_ENV: isProduction ? 'production' : 'development',
+    },
+    logPath: path.join(OUTPUT_DIRECTORY, `${name}-preview.log`),
+    readyPattern: /Waiting on|is waiting on/,
+  });
+}

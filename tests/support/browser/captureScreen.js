@@ -1,0 +1,64 @@
+import path from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { OUTPUT_DIRECTORY } from '../../../dev/stack/settings.js';
+
+const VIEWPORTS = [
+  { width: 430, height: 932 },
+  { width: 360, height: 640 },
+];
+const FAILING_IMPACTS = ['serious', 'critical'];
+
+// A phone scrolls by touch and by screen reader gesture, with no keyboard focus on the container.
+const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
+
+/** Resolves once images have loaded and no element has changed for a moment, or after a limit. */
+function waitForStableScreen(page) {
+  return page.evaluate(async () => {
+    const QUIET_PERIOD_MS = 300;
+    const deadline = performance.now() + 2500;
+    let changedAt = performance.now();
+    const observer = new MutationObserver(() => (changedAt = performance.now()));
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+
+    const isStable = () =>
+      performance.now() - changedAt > QUIET_PERIOD_MS &&
+      [...document.images].every((image) => image.complete || image.loading === 'lazy');
+    while (!isStable() && performance.now() < deadline) {
+      await new Promise((resolve) => setTimeout(resolve, 50));
+    }
+    observer.disconnect();
+  });
+}
+
+async function listAccessibilityFindings(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .disableRules(BROWSER_ONLY_RULES)
+    .analyze();
+  return violations
+    .filter((violation) => FAILING_IMPACTS.includes(violation.impact))
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+}
+
+/**
+ * Saves the screen at both phone sizes as `.output/screenshots/<size>/<name>.png`. A serious
+ * axe-core finding fails the test, which still goes on to its other screens.
+ * @param {{beforeCapture?: () => Promise<void>}} [options] Runs at each size, to scroll for example.
+ */
+export async function captureScreen(page, name, { beforeCapture } = {}) {
+  const originalViewport = page.viewportSize();
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await beforeCapture?.();
+    await waitForStableScreen(page);
+    const size = `${viewport.width}x${viewport.height}`;
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, 'screenshots', size, `${name}.png`),
+      animations: 'disabled',
+    });
+  }
+  expect.soft(await listAccessibilityFindings(page), `axe-core on ${name}`).toEqual([]);
+  await page.setViewportSize(originalViewport);
+}
