@@ -3,6 +3,7 @@ import { createCallAdapters } from './call/index.js';
 import { createDeviceAdapters } from './device/index.js';
 import { createMediaAdapters } from './media/index.js';
 import { createNoteAdapters } from './notes/index.js';
+import { createPdfAdapters } from './pdf/index.js';
 import { createReportAdapters } from './reports/index.js';
 import { createViewingAdapters } from './viewings/index.js';
 
@@ -17,6 +18,7 @@ export function createPreviewAdapters(settings) {
     ...createViewingAdapters(settings),
     ...createCallAdapters(settings),
     ...createNoteAdapters(settings),
+    ...createPdfAdapters(settings),
     ...createReportAdapters(settings),
     ...createAccountAdapters(settings),
   };
