@@ -3,6 +3,7 @@ import { createTextSchema, idSchema } from './schemas.js';
 
 export const QUESTION_MAX_COUNT = 30;
 export const QUESTION_TEXT_MAX_LENGTH = 200;
+export const ANSWER_MAX_LENGTH = 500;
 export const OPTION_MIN_COUNT = 2;
 export const OPTION_MAX_COUNT = 6;
 export const OPTION_MAX_LENGTH = 60;

@@ -20,9 +20,9 @@ const NAVIGATION_THEME = {
   colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page },
 };
 
-function getStage({ status, profileQuery, role }) {
+function getStage({ status, profileQuery, profile, role }) {
   if (status === 'signedOut') return 'signedOut';
-  if (profileQuery.status !== 'ready') return null;
+  if (profileQuery.status !== 'ready' || profile?.deletionRequestedAt) return null;
   return role ? 'home' : 'pickingRole';
 }
 

@@ -1,8 +1,9 @@
 import { AppError } from '../../domain/errors.js';
+import { SECOND_MS } from '../../domain/time.js';
 import { getRecord } from './documents.js';
 
 /**
- * Resolves a decoded ID token to `{ userId, email, isEmailVerified, user }`.
+ * Resolves a decoded ID token to `{ userId, email, isEmailVerified, authenticatedAt, user }`.
  * `user` is the `users` record, and is null until the first `setRole`.
  * An ID token outlives its account, so a deleted account is rejected here.
  */
@@ -16,6 +17,7 @@ export async function loadCaller(context, token) {
     userId: token.uid,
     email: token.email.toLowerCase(),
     isEmailVerified: token.email_verified === true,
+    authenticatedAt: token.auth_time * SECOND_MS,
     user,
   };
 }

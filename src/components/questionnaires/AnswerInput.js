@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { ANSWER_MAX_LENGTH } from '../../../functions/domain/notes.js';
+import { ANSWER_MAX_LENGTH } from '../../../functions/domain/questionnaires.js';
 import { spacing } from '../../theme/index.js';
 import { AppText } from '../common/AppText.js';
 import { Chip } from '../common/Chip.js';

@@ -12,7 +12,7 @@ const LOGO_SIZE = 160;
 export function LaunchScreen() {
   const { profileQuery, signOut } = useSession();
 
-  if (profileQuery.status === 'loading') {
+  if (profileQuery.status !== 'offline' && profileQuery.status !== 'error') {
     return (
       <View role="progressbar" aria-label="Opening Porchlight" accessible style={styles.splash}>
         <Illustration name="logo" width={LOGO_SIZE} height={LOGO_SIZE} />

@@ -26,8 +26,7 @@ export function createAuthenticationService({ auth }) {
   async function refreshEmailVerification() {
     const user = auth.currentUser;
     await user.reload();
-    // `reload` leaves the token's `email_verified` claim false, and the rules read the claim.
-    if (user.emailVerified) await user.getIdToken(true);
+    // The session sees the change and renews the token.
     return user.emailVerified;
   }
 

@@ -1,7 +1,19 @@
-import { onAuthStateChanged, onIdTokenChanged, signOut } from 'firebase/auth';
+import { onIdTokenChanged, signOut } from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
 
 const SIGNED_OUT_STATE = { status: 'signedOut', account: null, userServices: null };
+
+/** Verifying an address leaves the current token's claim false, and the rules read the claim. */
+async function renewStaleVerificationClaim(user) {
+  if (!user?.emailVerified) return;
+  try {
+    const { claims } = await user.getIdTokenResult();
+    if (!claims.email_verified) await user.getIdToken(true);
+  } catch (error) {
+    // Offline the SDK renews the token on reconnect; it signs out a user whose session has ended.
+    if (error.code !== 'auth/network-request-failed') console.warn('Token renewal failed', error);
+  }
+}
 
 /**
  * A store of `{ status, account, userServices }`, where `status` is `restoring`, `signedOut` or
@@ -9,39 +21,53 @@ const SIGNED_OUT_STATE = { status: 'signedOut', account: null, userServices: nul
  */
 export function createSession({ auth, createUserServices }) {
   const store = createStore(() => ({ ...SIGNED_OUT_STATE, status: 'restoring' }));
+  let unsubscribeFromProfile = null;
+  let isSigningOut = false;
 
-  function handleUser(user) {
-    const current = store.getState();
-    const isSameUser = user !== null && current.account?.userId === user.uid;
-    // An expired session only stops the services: unsent work resumes at that user's next sign-in.
-    if (!isSameUser) current.userServices?.stop();
-    if (!user) {
-      store.setState(SIGNED_OUT_STATE);
-      return;
-    }
+  function startUserServices(userId) {
+    const userServices = createUserServices(userId);
+    userServices.start();
+    // An account deleted on another device is cleared from this one too.
+    unsubscribeFromProfile = userServices.profile.observeProfile().subscribe(({ data }) => {
+      if (data?.deletionRequestedAt) signOutAndClearDevice();
+    });
+    return userServices;
+  }
 
-    const userServices = isSameUser ? current.userServices : createUserServices(user.uid);
-    if (!isSameUser) userServices.start();
+  /** Keeps the device's data, so an expired session's unsent work resumes at the next sign-in. */
+  function stopUserServices() {
+    const { userServices } = store.getState();
+    store.setState(SIGNED_OUT_STATE);
+    unsubscribeFromProfile?.();
+    unsubscribeFromProfile = null;
+    userServices?.stop();
+  }
+
+  async function signOutAndClearDevice() {
+    const { userServices } = store.getState();
+    if (!userServices) return;
+    isSigningOut = true;
+    stopUserServices();
+    await Promise.all([
+      signOut(auth).finally(() => (isSigningOut = false)),
+      userServices.clearDeviceData(),
+    ]);
+  }
+
+  onIdTokenChanged(auth, async (user) => {
+    await renewStaleVerificationClaim(user);
+    if (isSigningOut || user !== auth.currentUser) return;
+
+    const { account } = store.getState();
+    if (!user || (account && account.userId !== user.uid)) stopUserServices();
+    if (!user) return;
+
     store.setState({
       status: 'signedIn',
       account: { userId: user.uid, email: user.email, isEmailVerified: user.emailVerified },
-      userServices,
+      userServices: store.getState().userServices ?? startUserServices(user.uid),
     });
-  }
+  });
 
-  onAuthStateChanged(auth, handleUser);
-  // Verifying the address changes the token without changing the signed-in user.
-  onIdTokenChanged(auth, handleUser);
-
-  return {
-    ...store,
-
-    /** Signs out and removes everything that the device holds for the user. */
-    async signOut() {
-      const { userServices } = store.getState();
-      store.setState(SIGNED_OUT_STATE);
-      userServices?.stop();
-      await Promise.all([signOut(auth), userServices?.clearDeviceData()]);
-    },
-  };
+  return { ...store, signOut: signOutAndClearDevice };
 }
