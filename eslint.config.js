@@ -53,6 +53,9 @@ export default defineConfig([
     rules: {
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'max-lines': ['error', { max: 250, skipBlankLines: true }],
+      // These concern inlining by the bundler, and the app reads no environment variable.
+      'expo/no-env-var-destructuring': 'off',
+      'expo/no-dynamic-env-var': 'off',
       // These parse every imported library, which costs minutes and misreads CommonJS.
       'import/namespace': 'off',
       'import/default': 'off',

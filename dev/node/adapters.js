@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createFakeLocalNotifications } from '../fakes/fakeLocalNotifications.js';
 import { createMediaAdapters } from './mediaAdapters.js';
 
 /**
@@ -8,6 +9,7 @@ import { createMediaAdapters } from './mediaAdapters.js';
 export function createNodeAdapters(device) {
   return {
     createId: randomUUID,
+    localNotifications: createFakeLocalNotifications(),
     getDeviceCurrencyCode: () => 'GBP',
     getDeviceTimeZone: () => 'Europe/London',
     ...createMediaAdapters(device),

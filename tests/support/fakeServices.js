@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
+import { createFakeLocalNotifications } from '../../dev/fakes/fakeLocalNotifications.js';
 import { createMemoryStorage } from '../../dev/node/memoryStorage.js';
 import { createSimulatedDevice } from '../../dev/stack/simulatedDevice.js';
 import { DEFAULT_NOTIFICATION_SETTINGS } from '../../functions/domain/users.js';
@@ -59,6 +60,7 @@ export function createFakeServices({ user, services = {}, adapters, isOnline = t
       ...createSimulatedDevice({ isOnline }).adapters,
       asyncStorage: createMemoryStorage(),
       createId: randomUUID,
+      localNotifications: createFakeLocalNotifications(),
       getDeviceCurrencyCode: () => 'GBP',
       getDeviceTimeZone: () => 'Europe/London',
       ...adapters,

@@ -7,6 +7,7 @@ export function callHandler(context, user, name, input = {}) {
     uid: user.userId,
     email: user.email,
     email_verified: user.isEmailVerified,
+    auth_time: Math.floor((user.signedInAt ?? context.getNow()) / 1000),
   };
   return runCallable({ context, name, definition: functionDefinitions[name], token, data: input });
 }
