@@ -4,6 +4,8 @@ import { AppText } from '../common/AppText.js';
 import { Icon } from '../common/Icon.js';
 import { PressableArea } from '../common/PressableArea.js';
 
+export const SEND_STATE_LABELS = { sending: 'Sending…', failed: 'Not sent', refused: 'Not sent' };
+
 function StatusLabel({ icon, label, color = colors.secondary }) {
   return (
     <View style={styles.item}>
@@ -28,14 +30,21 @@ function StatusAction({ icon, label, onPress }) {
 
 /** The state of a queued write. A sent one shows `sentLabel`, or nothing without it. */
 export function SendStatus({ sendState = 'sent', sentLabel, onRetry, onDelete }) {
-  if (sendState === 'sending') return <StatusLabel icon="clock-outline" label="Sending…" />;
+  if (sendState === 'sending')
+    return <StatusLabel icon="clock-outline" label={SEND_STATE_LABELS.sending} />;
   if (sendState === 'sent')
     return sentLabel ? <StatusLabel icon="check" label={sentLabel} /> : null;
 
   return (
     <View aria-live="polite" style={styles.row}>
-      <StatusLabel icon="alert-circle-outline" label="Not sent" color={colors.danger} />
-      {sendState === 'failed' && <StatusAction icon="refresh" label="Retry" onPress={onRetry} />}
+      <StatusLabel
+        icon="alert-circle-outline"
+        label={SEND_STATE_LABELS[sendState]}
+        color={colors.danger}
+      />
+      {sendState === 'failed' && onRetry && (
+        <StatusAction icon="refresh" label="Retry" onPress={onRetry} />
+      )}
       {onDelete && <StatusAction icon="trash-can-outline" label="Delete" onPress={onDelete} />}
     </View>
   );

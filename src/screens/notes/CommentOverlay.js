@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getCommentAuthor } from '../../../functions/domain/notes.js';
 import { AppText } from '../../components/common/AppText.js';
+import { SEND_STATE_LABELS } from '../../components/messages/SendStatus.js';
 import { CategoryBadge } from '../../components/notes/CategoryBadge.js';
 import { useComments } from '../../hooks/notes/useComments.js';
 import { useSession } from '../../hooks/useSession.js';
@@ -9,7 +10,6 @@ import { colors, radii, spacing } from '../../theme/index.js';
 
 const VISIBLE_COMMENT_COUNT = 2;
 const VISIBLE_DURATION_MS = 30_000;
-const SEND_STATE_LABELS = { sending: 'Sending…', failed: 'Not sent', refused: 'Not sent' };
 
 function OverlayComment({ comment, authorName, isLarge }) {
   const [hasExpired, setHasExpired] = useState(false);

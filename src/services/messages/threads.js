@@ -9,6 +9,21 @@ export function createThreadService(dependencies) {
   const readMarkers = collection(firestore, 'users', userId, 'readMarkers');
   const localReadTimes = createStore(() => ({}));
 
+  function openThread({ propertyId, landlordId, tenantId }) {
+    return callFunction('openThread', { propertyId, landlordId, tenantId });
+  }
+
+  function queueMessage(threadId, messageId, body) {
+    return outbox.enqueue({
+      collectionName: 'messages',
+      documentId: messageId,
+      operation: 'create',
+      groupId: `messages:${threadId}`,
+      timestampField: 'createdAt',
+      fields: { threadId, senderId: userId, body: body.trim() },
+    });
+  }
+
   return {
     /** By thread ID, what has been read since the app started. It also covers reading offline. */
     localReadTimes,
@@ -32,20 +47,16 @@ export function createThreadService(dependencies) {
       });
     },
 
-    openThread({ propertyId, landlordId, tenantId }) {
-      return callFunction('openThread', { propertyId, landlordId, tenantId });
-    },
+    openThread,
 
     /** Resolves once the message is queued. */
-    sendMessage(threadId, body) {
-      return outbox.enqueue({
-        collectionName: 'messages',
-        documentId: adapters.createId(),
-        operation: 'create',
-        groupId: `messages:${threadId}`,
-        timestampField: 'createdAt',
-        fields: { threadId, senderId: userId, body: body.trim() },
-      });
+    sendMessage: (threadId, body) => queueMessage(threadId, adapters.createId(), body),
+
+    /** The message takes the unsent comment's ID, so repeating an interrupted call adds nothing. */
+    async sendCommentAsMessage(members, comment) {
+      const { threadId } = await openThread(members);
+      await queueMessage(threadId, comment.id, comment.text);
+      await outbox.discard(comment.entryId);
     },
 
     /** `readAt` is the `createdAt` of the newest message seen, so the device clock plays no part. */

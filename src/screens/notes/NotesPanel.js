@@ -1,0 +1,59 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSession } from '../../hooks/useSession.js';
+import { spacing } from '../../theme/index.js';
+import { CapturesTab } from './CapturesTab.js';
+import { CommentsTab } from './CommentsTab.js';
+import { FeedbackBar } from './FeedbackBar.js';
+import { PanelMessage } from './PanelState.js';
+import { PanelTabs } from './PanelTabs.js';
+import { PropertyTab } from './PropertyTab.js';
+import { QuestionnaireForm } from './QuestionnaireForm.js';
+
+function QuestionsTab({ viewing }) {
+  if (viewing.questions.length === 0) {
+    return (
+      <PanelMessage
+        icon="clipboard-text-outline"
+        title="No questions for this home"
+        message="You can still comment and give your rating."
+      />
+    );
+  }
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.questions}>
+      <QuestionnaireForm viewing={viewing} />
+    </ScrollView>
+  );
+}
+
+const TENANT_TABS = [
+  { key: 'comments', label: 'Comments', Content: CommentsTab },
+  { key: 'questions', label: 'Questions', Content: QuestionsTab },
+  { key: 'property', label: 'Property', Content: PropertyTab },
+  { key: 'captures', label: 'Captures', Content: CapturesTab },
+];
+const HOST_TABS = TENANT_TABS.filter(({ key }) => key !== 'questions');
+
+/** The content of the live screen's slide-up panel. It fills the height that it is given. */
+export function NotesPanel({ viewing, activeTab, onTabChange }) {
+  const isHost = useSession().userId === viewing.hostId;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const tabs = isHost ? HOST_TABS : TENANT_TABS;
+  const { Content } = tabs.find(({ key }) => key === activeTab);
+
+  return (
+    <View style={styles.flexible}>
+      {!isHost && <FeedbackBar viewing={viewing} isHidden={isKeyboardVisible} />}
+      <PanelTabs tabs={tabs} activeTab={activeTab} onTabChange={onTabChange} />
+      <View style={styles.flexible}>
+        <Content viewing={viewing} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  questions: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+});
