@@ -3,7 +3,6 @@ import * as call from './call/index.js';
 import * as media from './media/index.js';
 import * as messages from './messages/index.js';
 import * as notes from './notes/index.js';
-import * as notes from './notes/index.js';
 import * as notifications from './notifications/index.js';
 import * as properties from './properties/index.js';
 import * as reports from './reports/index.js';
