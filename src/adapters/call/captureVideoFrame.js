@@ -1,9 +1,11 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { decode } from 'jpeg-js';
-import { captureRef } from 'react-native-view-shot';
+import { captureRef, releaseCapture } from 'react-native-view-shot';
 import { FRAME_SAMPLE_SIZE_PX } from '../../../functions/domain/call.js';
 import { getVideoView } from './VideoView.js';
+
+const FILE_SCHEME = 'file://';
 
 /** No native module returns pixels on both platforms, so a tiny copy is decoded in JavaScript. */
 async function readSamplePixels(uri) {
@@ -26,10 +28,10 @@ export async function captureVideoFrame(stream) {
     handleGLSurfaceViewOnAndroid: true,
   });
   // iOS resolves to a bare path and Android to a URI.
-  const uri = path.startsWith('file://') ? path : `file://${path}`;
+  const uri = path.startsWith(FILE_SCHEME) ? path : FILE_SCHEME + path;
   return { uri, samplePixels: await readSamplePixels(uri) };
 }
 
 export function releaseVideoFrame(uri) {
-  new File(uri).delete();
+  releaseCapture(uri.replace(FILE_SCHEME, ''));
 }

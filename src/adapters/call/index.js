@@ -1,6 +1,7 @@
+import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, MediaStream, RTCPeerConnection } from 'react-native-webrtc';
-import { startCallSession, stopCallSession } from './callSession.js';
 import { captureVideoFrame, releaseVideoFrame } from './captureVideoFrame.js';
+import { setKeepAwake } from './keepAwake.js';
 import { getMediaPermission, requestMediaPermission } from './permissions.js';
 import { VideoView } from './VideoView.js';
 
@@ -13,8 +14,10 @@ export function createCallAdapters() {
     releaseStream: (stream) => stream.release(),
     getMediaPermission,
     requestMediaPermission,
-    startCallSession,
-    stopCallSession,
+    // Video mode plays through the speaker unless a headset is connected.
+    startCallAudio: () => InCallManager.start({ media: 'video' }),
+    stopCallAudio: () => InCallManager.stop(),
+    setKeepAwake,
     captureVideoFrame,
     releaseVideoFrame,
     VideoView,

@@ -9,7 +9,7 @@ import { createLocalMedia } from './localMedia.js';
  * @property {import('zustand').StoreApi<object>} store The fields of `callState.js`. `status` is
  *   `idle`, `connecting`, `connected`, `reconnecting` or `dropped`.
  * @property {(viewing: {viewingId: string, isHost: boolean}) => () => void} retainDevices Asks for
- *   permission and opens the devices until the returned function is called. Mute and camera
+ *   permission, then keeps the devices open and the screen awake until the returned function is called. Mute and camera
  *   choices last until another viewing retains them.
  * @property {(roomName: string, token: object) => void} join `token` comes from `getVideoToken`.
  * @property {() => void} leave Closes every link and releases the devices. Safe to repeat.
@@ -30,16 +30,21 @@ export function createCallService({ adapters, network, openChannel, userId }) {
     if (current) {
       current.call.close({ isSessionCurrent: dropReason === null });
       current.releaseDevices();
-      adapters.stopCallSession();
+      adapters.stopCallAudio();
       current = null;
     }
-    store.setState({ ...IDLE_CALL_STATE, status: dropReason ? 'dropped' : 'idle', dropReason });
+    const { roomName } = store.getState();
+    store.setState({
+      ...IDLE_CALL_STATE,
+      ...(dropReason && { status: 'dropped', dropReason, roomName }),
+    });
   }
 
   function join(roomName, token) {
     endCall();
     const isHost = token.hostId === userId;
-    adapters.startCallSession();
+    store.setState({ roomName });
+    adapters.startCallAudio();
     current = {
       isHost,
       releaseDevices: localMedia.retainDevices({ viewingId: roomName, isHost }),

@@ -13,6 +13,7 @@
  */
 export const IDLE_CALL_STATE = {
   status: 'idle',
+  roomName: null,
   dropReason: null,
   participants: [],
   currentRoomTag: null,

@@ -109,6 +109,7 @@ export function createLocalMedia({ adapters, store }) {
     retainCount -= 1;
     if (retainCount > 0) return;
     unsubscribeFromAppState();
+    adapters.setKeepAwake(false);
     store.setState({ deviceError: null });
     syncDevice(CAMERA);
     syncDevice(MICROPHONE);
@@ -122,6 +123,7 @@ export function createLocalMedia({ adapters, store }) {
       if (retainCount === 1) {
         isForeground = true;
         unsubscribeFromAppState = adapters.subscribeToAppState(handleAppState);
+        adapters.setKeepAwake(true);
         requestPermissions();
       }
       return releaseDevices;

@@ -1,0 +1,46 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/common/AppText.js';
+import { Icon } from '../../components/common/Icon.js';
+import { colors, radii, spacing } from '../../theme/index.js';
+
+/** `isCompact` is a single line, for the strip of video above the open panel. */
+export function StageMessage({ icon, title, message, isCompact }) {
+  return (
+    <View role="status" aria-live="polite" style={[styles.card, isCompact && styles.compact]}>
+      {icon ? (
+        <Icon name={icon} size={isCompact ? 20 : 32} color={colors.gold} />
+      ) : (
+        <ActivityIndicator aria-hidden size={isCompact ? 'small' : 'large'} color={colors.gold} />
+      )}
+      <AppText
+        variant={isCompact ? 'label' : 'h4'}
+        weight="semibold"
+        align="center"
+        color={colors.onDark}
+        numberOfLines={2}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {message && !isCompact ? (
+        <AppText variant="bodySmall" align="center" color={colors.secondaryOnDark}>
+          {message}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: spacing.sm,
+    maxWidth: 320,
+    padding: spacing.xl,
+    borderRadius: radii.card,
+    backgroundColor: colors.navy,
+  },
+  compact: { flexDirection: 'row', paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  title: { flexShrink: 1, maxWidth: '100%' },
+});
