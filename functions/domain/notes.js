@@ -2,7 +2,6 @@ import { HOUR_MS, SECOND_MS } from './time.js';
 import { DELETED_USER_NAME } from './users.js';
 
 export const COMMENT_MAX_LENGTH = 500;
-export const ANSWER_MAX_LENGTH = 500;
 export const FEEDBACK_NOTE_MAX_LENGTH = 300;
 export const MIN_RATING = 1;
 export const MAX_RATING = 5;
