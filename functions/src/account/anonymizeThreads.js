@@ -42,7 +42,9 @@ function anonymizeThread(context, reference, userId) {
 
 /** Leaves each thread to its other member, read-only. A thread that nobody is left in is deleted. */
 export async function anonymizeThreads(context, userId) {
-  const query = context.firestore.collection('threads').where('memberIds', 'array-contains', userId);
+  const query = context.firestore
+    .collection('threads')
+    .where('memberIds', 'array-contains', userId);
   const snapshot = await query.select().get();
   await processInBatches(snapshot.docs, ({ ref }) => anonymizeThread(context, ref, userId));
 }

@@ -13,7 +13,11 @@ export function ignoreMissingAccount(error) {
 
 async function closeHostedViewings(context, userId) {
   const viewings = await listRecords(
-    queryByField(context, 'viewings', 'hostId', userId).where('status', 'in', OPEN_VIEWING_STATUSES),
+    queryByField(context, 'viewings', 'hostId', userId).where(
+      'status',
+      'in',
+      OPEN_VIEWING_STATUSES,
+    ),
   );
   for (const { id } of viewings) {
     const status = await cancelScheduledViewing(context, id, 'accountDeleted');

@@ -61,7 +61,11 @@ async function runJob(context, dueJob) {
   } else if (job.state !== 'erased') {
     await reference.update({ state: 'erased', dueAt: new Date(getNow() + MARKER_RETENTION_MS) });
   } else {
-    await firestore.batch().delete(reference).delete(firestore.doc(`users/${job.id}`)).commit();
+    await firestore
+      .batch()
+      .delete(reference)
+      .delete(firestore.doc(`users/${job.id}`))
+      .commit();
   }
 }
 

@@ -9,7 +9,11 @@ import { hostReports, tenantReport } from './kinds/reportReady.js';
 import { unreadMessages } from './kinds/unreadMessages.js';
 
 export const NOTIFICATION_RETRY_DELAY_MS = 3 * MINUTE_MS;
-export const NOTIFICATION_RATE_LIMIT = { name: 'notificationMail', maxCount: 100, windowMs: DAY_MS };
+export const NOTIFICATION_RATE_LIMIT = {
+  name: 'notificationMail',
+  maxCount: 100,
+  windowMs: DAY_MS,
+};
 const MAX_ATTEMPT_COUNT = 3;
 const SWEEP_BATCH_SIZE = 50;
 

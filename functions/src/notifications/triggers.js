@@ -24,7 +24,11 @@ export const notifyReportReady = defineTrigger({
     const { id, tenantId, hostId, viewingId } = after;
     await Promise.all([
       queueNotification(context, { kind: 'tenantReport', recipientId: tenantId, documentId: id }),
-      queueNotification(context, { kind: 'hostReports', recipientId: hostId, documentId: viewingId }),
+      queueNotification(context, {
+        kind: 'hostReports',
+        recipientId: hostId,
+        documentId: viewingId,
+      }),
     ]);
   },
 });

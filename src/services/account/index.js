@@ -1,3 +1,9 @@
-export function createAccountServices() {
-  return {};
+import { createAccountService } from './account.js';
+import { createReminderService } from './reminders.js';
+
+export function createAccountServices(dependencies) {
+  return {
+    account: createAccountService(dependencies),
+    reminders: createReminderService(dependencies),
+  };
 }

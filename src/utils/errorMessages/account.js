@@ -1,1 +1,3 @@
-export const accountErrorMessages = {};
+export const accountErrorMessages = {
+  'recent-sign-in-required': 'That took too long. Enter your password and try again.',
+};
