@@ -22,6 +22,7 @@ function createInboxApp({ settings, messages, behaviors }) {
     const allMessages = [...messages, ...(await listAuthMessages(settings))];
     response.json({
       previewUrl: settings.previewUrl,
+      linkOrigin: settings.linkOrigin,
       messages: allMessages.sort((first, second) => second.receivedAt - first.receivedAt),
     });
   });

@@ -1,4 +1,4 @@
-import { getAddresses } from '../stack/addresses.js';
+import { getAddresses, getBasePort } from '../stack/addresses.js';
 
 /**
  * Reads `?link=` (the link that launches the app) and `?email=&password=` (a sign-in before the
@@ -9,7 +9,7 @@ export function takeLaunchSettings() {
   window.history.replaceState(null, '', window.location.pathname);
 
   return {
-    addresses: getAddresses({ basePort: Number(window.location.port) }),
+    addresses: getAddresses({ basePort: getBasePort('preview', Number(window.location.port)) }),
     initialLink: link,
     login: email ? { email, password } : null,
     isLoopbackOnly: navigator.webdriver,

@@ -15,7 +15,12 @@ const PORT_NAMES = [
   'tasks',
   'logging',
   'inspector',
+  'device',
 ];
+
+export function getBasePort(portName, port) {
+  return port - PORT_NAMES.indexOf(portName);
+}
 
 /** Derives every port and URL of one local stack. It runs in Node, the browser and on a phone. */
 export function getAddresses({ basePort, host = LOOPBACK_HOST }) {
@@ -24,6 +29,8 @@ export function getAddresses({ basePort, host = LOOPBACK_HOST }) {
   return {
     basePort,
     host,
+    // A stack that a phone can reach must also stay reachable from this computer's browser.
+    bindHost: host === LOOPBACK_HOST ? LOOPBACK_HOST : '0.0.0.0',
     ports,
     previewUrl: `http://localhost:${ports.preview}`,
     authUrl: `http://${host}:${ports.auth}`,

@@ -9,7 +9,7 @@ import { ROOT_DIRECTORY } from './settings.js';
 const JAVA_OPTIONS = '-Xmx768m -XX:+UseSerialGC -XX:TieredStopAtLevel=1';
 
 /** The CLI takes ports only from a config file, which must be in the repository root. */
-async function writeEmulatorConfig({ name, host, ports }) {
+async function writeEmulatorConfig({ name, bindHost: host, ports }) {
   const config = JSON.parse(await readFile(path.join(ROOT_DIRECTORY, 'firebase.dev.json'), 'utf8'));
   Object.assign(config.emulators, {
     auth: { host, port: ports.auth },
@@ -51,7 +51,7 @@ function getPersistenceArgs(settings) {
 }
 
 /** Starts the Auth, Firestore and Functions emulators. */
-export async function startEmulators(settings, { keepsData }) {
+export async function startEmulators(settings, { savesOnStop }) {
   // The hub's locator file is named after the project, so each stack needs its own directory.
   const temporaryDirectory = path.join(tmpdir(), `porchlight-${settings.basePort}`);
   await mkdir(temporaryDirectory, { recursive: true });
@@ -63,7 +63,7 @@ export async function startEmulators(settings, { keepsData }) {
       ...['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID],
       ...['--config', await writeEmulatorConfig(settings)],
       ...getProcessModeArgs(settings),
-      ...(keepsData ? getPersistenceArgs(settings) : []),
+      ...(savesOnStop ? getPersistenceArgs(settings) : []),
     ],
     env: {
       PORCHLIGHT_STACK_NAME: settings.name,

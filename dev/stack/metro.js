@@ -1,4 +1,7 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import path from 'node:path';
+import { LOOPBACK_HOST } from './addresses.js';
 import { startBackgroundProcess } from './backgroundProcess.js';
 import { assertPortsFree } from './prerequisites.js';
 import { OUTPUT_DIRECTORY, ROOT_DIRECTORY } from './settings.js';
@@ -42,4 +45,29 @@ export async function startPreview({ name, ports }, { isProduction = false } = {
     logPath: path.join(OUTPUT_DIRECTORY, `${name}-preview.log`),
     readyPattern: /Waiting on|is waiting on/,
   });
+}
+
+/** Runs Metro on `dev/device` in the terminal, where Expo prints the QR code for the phone. */
+export function startDeviceServer({ host, ports }) {
+  const child = spawn(
+    process.execPath,
+    [
+      ...['--dns-result-order=ipv4first', EXPO_CLI_PATH, 'start', 'dev/device', '--dev-client'],
+      ...['--scheme', 'exp+porchlight', '--port', String(ports.device)],
+      ...(host === LOOPBACK_HOST ? ['--localhost'] : []),
+    ],
+    {
+      cwd: ROOT_DIRECTORY,
+      env: { ...process.env, EXPO_NO_TELEMETRY: '1', REACT_NATIVE_PACKAGER_HOSTNAME: host },
+      stdio: 'inherit',
+    },
+  );
+  const exited = once(child, 'exit');
+  return {
+    exited,
+    async stop() {
+      child.kill('SIGINT');
+      await exited;
+    },
+  };
 }

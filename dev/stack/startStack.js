@@ -14,16 +14,16 @@ async function assertFunctionsLoaded({ logPath }) {
 /**
  * Starts the emulators and the mail inbox.
  * @param {ReturnType<import('./settings.js').getStackSettings>} settings
- * @param {{keepsData: boolean}} options Without `keepsData` the stack starts empty.
+ * @param {{startsEmpty: boolean, savesOnStop: boolean}} options
  */
-export async function startStack(settings, { keepsData }) {
+export async function startStack(settings, { startsEmpty, savesOnStop }) {
   assertCommandExists('firebase', 'Install the Firebase CLI: npm install -g firebase-tools@14');
   assertCommandExists('java', 'The Firestore emulator needs Java 17 or later.');
-  const { preview: _previewPort, ...stackPorts } = settings.ports;
-  await assertPortsFree(stackPorts, settings.host);
-  if (!keepsData) await rm(settings.dataDirectory, { recursive: true, force: true });
+  const { preview: _previewPort, device: _devicePort, ...stackPorts } = settings.ports;
+  await assertPortsFree(stackPorts, settings.bindHost);
+  if (startsEmpty) await rm(settings.dataDirectory, { recursive: true, force: true });
 
-  const emulators = await startEmulators(settings, { keepsData });
+  const emulators = await startEmulators(settings, { savesOnStop });
   await assertFunctionsLoaded(emulators);
   const inbox = await startInbox(settings);
 

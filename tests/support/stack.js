@@ -14,7 +14,7 @@ async function isListening(portName) {
 export async function ensureStack() {
   if (await isListening('inbox')) return REUSED_SERVER;
   const { startStack } = await import('../../dev/stack/startStack.js');
-  return startStack(stackSettings, { keepsData: false });
+  return startStack(stackSettings, { startsEmpty: true, savesOnStop: false });
 }
 
 /** Starts and builds the preview unless it is already served. Resolves to `{ stop }`. */
