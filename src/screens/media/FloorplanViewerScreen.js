@@ -36,11 +36,7 @@ export function FloorplanViewerScreen({ navigation, route }) {
     >
       <View style={styles.stage}>
         {error ? (
-          <LoadFailure
-            title="This floorplan didn’t load"
-            error={error}
-            onRetry={() => setError(null)}
-          />
+          <LoadFailure title="This file didn’t load" error={error} onRetry={() => setError(null)} />
         ) : (
           <Floorplan
             floorplan={floorplan}

@@ -1,6 +1,6 @@
-import { getDocument } from 'pdfjs-dist/build/pdf.min.mjs';
+import { getDocument } from 'pdfjs-dist/build/pdf.mjs';
 // Importing the worker module registers it on the main thread, so PDFs also open offline.
-import 'pdfjs-dist/build/pdf.worker.min.mjs';
+import 'pdfjs-dist/build/pdf.worker.mjs';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
 
