@@ -16,9 +16,12 @@ export function createRelationshipReader({ firestore }, caller) {
   /** The invites and threads that the caller can read and whose landlord is `landlordId`. */
   async function listLandlordRecords(landlordId) {
     const hostInvites = invites.where('hostId', '==', landlordId);
+    const addressInvites = hostInvites
+      .where('email', '==', caller.email)
+      .where('isSuppressed', '==', false);
     const queries = [
       hostInvites.where('tenantId', '==', caller.userId),
-      ...(caller.isEmailVerified ? [hostInvites.where('email', '==', caller.email)] : []),
+      ...(caller.isEmailVerified ? [addressInvites] : []),
       threads.where('landlordId', '==', landlordId).where('tenantId', '==', caller.userId),
     ];
     const results = await Promise.all(
