@@ -46,7 +46,11 @@ describe('isTruncated', () => {
   test('ignores the end marker of an embedded thumbnail', async () => {
     const jpegBytes = await createImageBytes();
     const thumbnailSegment = Buffer.from([0xff, 0xe1, 0, 6, 0xff, 0xd8, 0xff, 0xd9]);
-    const bytes = Buffer.concat([jpegBytes.subarray(0, 2), thumbnailSegment, jpegBytes.subarray(2)]);
+    const bytes = Buffer.concat([
+      jpegBytes.subarray(0, 2),
+      thumbnailSegment,
+      jpegBytes.subarray(2),
+    ]);
     expect(isTruncated(truncateBytes(bytes), 'jpeg')).toBe(true);
   });
 });

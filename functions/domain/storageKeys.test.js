@@ -1,5 +1,10 @@
 import { expect, test } from '@jest/globals';
-import { createStorageKey, getOriginalKey, getThumbnailKey, parseStorageKey } from './storageKeys.js';
+import {
+  createStorageKey,
+  getOriginalKey,
+  getThumbnailKey,
+  parseStorageKey,
+} from './storageKeys.js';
 
 const KEYS = [
   ['users/u/properties/p/photos/f', { kind: 'photo', propertyId: 'p' }],

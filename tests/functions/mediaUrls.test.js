@@ -55,11 +55,15 @@ describe('getMedia', () => {
   });
 
   test('refuses a URL issued two hours ago', async () => {
-    expect((await fetch(createUrlAt(Date.now() - 2 * HOUR_MS, property.coverKey))).status).toBe(403);
+    expect((await fetch(createUrlAt(Date.now() - 2 * HOUR_MS, property.coverKey))).status).toBe(
+      403,
+    );
   });
 
   test('accepts a URL issued 59 minutes ago', async () => {
-    expect((await fetch(createUrlAt(Date.now() - 59 * MINUTE_MS, property.coverKey))).status).toBe(200);
+    expect((await fetch(createUrlAt(Date.now() - 59 * MINUTE_MS, property.coverKey))).status).toBe(
+      200,
+    );
   });
 
   test('responds with 404 for a removed file', async () => {

@@ -92,7 +92,10 @@ describe.each([
   test('one byte larger is refused with its size and the limit', async () => {
     await expect(
       uploadBytes(landlord, createKey(kind), padBytes(bytes, maxBytes + 1)),
-    ).rejects.toMatchObject({ code: 'file-too-large', details: { sizeBytes: maxBytes + 1, maxBytes } });
+    ).rejects.toMatchObject({
+      code: 'file-too-large',
+      details: { sizeBytes: maxBytes + 1, maxBytes },
+    });
   });
 });
 
@@ -115,7 +118,10 @@ describe('content', () => {
 
   test('refuses a PDF that needs a password', async () => {
     const bytes = await createProtectedPdfBytes({ userPassword: 'secret' });
-    await expectRefusal(uploadBytes(landlord, createKey('floorplan'), bytes), 'pdf-password-protected');
+    await expectRefusal(
+      uploadBytes(landlord, createKey('floorplan'), bytes),
+      'pdf-password-protected',
+    );
   });
 });
 
@@ -143,7 +149,10 @@ describe('authorisation', () => {
   });
 
   test('accepts a photo of an existing property after its owner switches role', async () => {
-    const property = await createActiveProperty(context, { ownerId: landlord.userId, photoCount: 1 });
+    const property = await createActiveProperty(context, {
+      ownerId: landlord.userId,
+      photoCount: 1,
+    });
     await updateUser({ role: 'tenant' });
     await expect(
       uploadBytes(landlord, createKey('photo', { propertyId: property.id }), jpegBytes),

@@ -79,7 +79,9 @@ export function testObjectStoreContract(getObjectStore) {
 
   test('removes more keys than one S3 page holds', async () => {
     for (let batchIndex = 0; batchIndex < 21; batchIndex += 1) {
-      await Promise.all(Array.from({ length: 50 }, (_, index) => putText(`${batchIndex}-${index}`)));
+      await Promise.all(
+        Array.from({ length: 50 }, (_, index) => putText(`${batchIndex}-${index}`)),
+      );
     }
     expect(await listKeys()).toHaveLength(1050);
 

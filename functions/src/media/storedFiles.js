@@ -18,7 +18,7 @@ export async function removeObjects({ objectStore }, storageKey) {
   await Promise.all([
     objectStore.remove(storageKey),
     objectStore.remove(getThumbnailKey(storageKey)),
-  ]).catch(throwStoreUnavailable);
+  ]);
 }
 
 /**

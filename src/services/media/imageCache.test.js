@@ -44,7 +44,11 @@ test('uses the local file of a key that is still in the upload queue', async () 
 test('uses the server once the local file has been removed', async () => {
   const { getSource } = setUpImageCache();
 
-  const source = await getSource({ storageKey, localFile: createLocalFile('f'), variant: 'display' });
+  const source = await getSource({
+    storageKey,
+    localFile: createLocalFile('f'),
+    variant: 'display',
+  });
 
   expect(source.uri).toBe('https://media.invalid/users/u/avatar/f');
 });

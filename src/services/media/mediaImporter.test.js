@@ -85,7 +85,9 @@ describe('conversion', () => {
   });
 
   test.each(['png', 'webp'])('keeps the transparency of a %s floorplan', async (format) => {
-    const { file } = await pickFile(await createTransparentImageBytes(format), { kind: 'floorplan' });
+    const { file } = await pickFile(await createTransparentImageBytes(format), {
+      kind: 'floorplan',
+    });
     expect(await sharp(await readFile(file)).metadata()).toMatchObject({ hasAlpha: true });
   });
 

@@ -120,7 +120,10 @@ describe('failures', () => {
     await failUpload('pdf-password-protected');
     app.restart();
     await advanceTime();
-    expect(getUpload('a').error).toMatchObject({ code: 'pdf-password-protected', isPermanent: true });
+    expect(getUpload('a').error).toMatchObject({
+      code: 'pdf-password-protected',
+      isPermanent: true,
+    });
   });
 
   test('reject waitForUpload with their code', async () => {

@@ -22,7 +22,10 @@ beforeEach(() => {
   callFunction = jest.fn(async (name, { storageKeys }) => {
     const signKey = (key) =>
       key === DENIED_KEY ? { errorCode: 'permission-denied' } : { signature: 's' };
-    return { expiresAt: 1, files: Object.fromEntries(storageKeys.map((key) => [key, signKey(key)])) };
+    return {
+      expiresAt: 1,
+      files: Object.fromEntries(storageKeys.map((key) => [key, signKey(key)])),
+    };
   });
   signer = createUrlSigner({ config: { functionsUrl: 'https://functions.invalid' }, callFunction });
 });
