@@ -9,6 +9,7 @@ import { createMediaAdapters } from './mediaAdapters.js';
 export function createNodeAdapters(device) {
   return {
     createId: randomUUID,
+    clearSharedPdfs: () => {},
     localNotifications: createFakeLocalNotifications(),
     getDeviceCurrencyCode: () => 'GBP',
     getDeviceTimeZone: () => 'Europe/London',

@@ -28,6 +28,10 @@
       textarea:focus {
         outline: none;
       }
+      /* A multiline TextInput grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       * {
         scrollbar-width: none;
       }
