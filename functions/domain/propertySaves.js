@@ -75,8 +75,8 @@ function getUploadedFraction(upload) {
 }
 
 /**
- * Returns `{ phase, totalCount, uploadedCount, failedCount, progress }`. `phase` is `unsaved`,
- * `failed`, `offline`, `uploading` or `committing`, and `progress` is 0-1, weighted by bytes.
+ * Returns `{ phase, totalCount, uploadedCount, failedCount, progress, canRetry }`. `phase` is
+ * `unsaved`, `failed`, `offline`, `uploading` or `committing`. `progress` is 0-1, weighted by bytes.
  */
 export function getSaveState({ draft, uploads, isOnline }) {
   const files = listLocalItems(draft).map(({ sizeBytes, storageKey }) => ({
@@ -99,5 +99,8 @@ export function getSaveState({ draft, uploads, isOnline }) {
   }
 
   const progress = totalCount === 0 ? 1 : sumBytes(getUploadedFraction) / sumBytes(() => 1);
-  return { phase: getPhase(), totalCount, uploadedCount, failedCount, progress };
+  const canRetry =
+    Boolean(draft.save?.error) ||
+    files.some(({ upload }) => upload?.status === 'failed' && !upload.error.isPermanent);
+  return { phase: getPhase(), totalCount, uploadedCount, failedCount, progress, canRetry };
 }

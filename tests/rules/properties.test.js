@@ -142,7 +142,10 @@ describe('updating', () => {
     ['an unknown field', { isFeatured: true }],
     ['a photo count above the limit', { photoCount: 21 }],
     ['a cover key that is not the cover’s', { coverKey: 'users/other/avatar/file' }],
-    ['active without a cover', { status: 'active', coverMediaId: null, coverKey: null, photoCount: 0 }],
+    [
+      'active without a cover',
+      { status: 'active', coverMediaId: null, coverKey: null, photoCount: 0 },
+    ],
   ])('denies %s', async (_, changes) => {
     await expectDenied(updateProperty(listing.ownerId, changes));
   });
@@ -166,7 +169,10 @@ describe('updating', () => {
 
 describe('choosing the cover', () => {
   function setCover(record) {
-    return updateProperty(listing.ownerId, { coverMediaId: record.id, coverKey: record.storageKey });
+    return updateProperty(listing.ownerId, {
+      coverMediaId: record.id,
+      coverKey: record.storageKey,
+    });
   }
 
   test('allows another uploaded photo', async () => {

@@ -41,7 +41,11 @@ function getReference(userId, record) {
 }
 
 function createMedia(userId, overrides) {
-  const record = buildMediaRecord({ ownerId: userId, propertyId: listing.propertyId, ...overrides });
+  const record = buildMediaRecord({
+    ownerId: userId,
+    propertyId: listing.propertyId,
+    ...overrides,
+  });
   return setDoc(getReference(userId, record), toMediaFields(record));
 }
 

@@ -1,5 +1,9 @@
 import { createPropertyService } from './properties.js';
+import { createPropertyDraftService } from './propertyDrafts.js';
 
 export function createPropertyServices(dependencies) {
-  return { properties: createPropertyService(dependencies) };
+  return {
+    properties: createPropertyService(dependencies),
+    propertyDrafts: createPropertyDraftService(dependencies),
+  };
 }

@@ -1,0 +1,82 @@
+import { StyleSheet } from 'react-native';
+import { formatCount } from '../../../../functions/domain/text.js';
+import { ActionSheet } from '../../../components/common/ActionSheet.js';
+import { ListCard } from '../../../components/common/Card.js';
+import { FloorplanThumbnail } from '../../../components/properties/FloorplanThumbnail.js';
+import { useDraftItems } from '../../../hooks/properties/useDraftItems.js';
+import { useItemUpload } from '../../../hooks/properties/useItemUpload.js';
+import { spacing } from '../../../theme/index.js';
+import { formatFileSize } from '../../../utils/fileSize.js';
+import { FloorplanNameSheet } from './FloorplanNameSheet.js';
+import { listMoveActions, useItemSheet } from './itemSheets.js';
+import { MediaRow } from './MediaRow.js';
+import { MediaSection } from './MediaSection.js';
+
+function FloorplanRow({ floorplan, onRename, onOpenMenu, onRemove }) {
+  const upload = useItemUpload(floorplan);
+  const pageText = upload.pageCount ? `${formatCount(upload.pageCount, 'page')} · ` : '';
+
+  return (
+    <MediaRow
+      label={floorplan.name}
+      leading={<FloorplanThumbnail floorplan={floorplan} style={styles.thumbnail} />}
+      title={{ text: floorplan.name, label: `Rename ${floorplan.name}`, onPress: onRename }}
+      detail={pageText + formatFileSize(floorplan.sizeBytes)}
+      upload={upload}
+      onOpenMenu={onOpenMenu}
+      onRemove={onRemove}
+    />
+  );
+}
+
+export function FloorplanSection({ draft, importState }) {
+  const editor = useDraftItems(draft, 'floorplan');
+  const menu = useItemSheet();
+  const nameSheet = useItemSheet();
+
+  const menuActions = [
+    { label: 'Rename', icon: 'pencil-outline', onPress: () => nameSheet.open(menu.item) },
+    ...listMoveActions(editor, menu),
+    {
+      label: 'Remove floorplan',
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: () => editor.removeItem(menu.item),
+    },
+  ];
+
+  return (
+    <>
+      <MediaSection kind="floorplan" editor={editor} importState={importState}>
+        <ListCard>
+          {editor.items.map((floorplan, index) => (
+            <FloorplanRow
+              key={floorplan.id}
+              floorplan={floorplan}
+              onRename={() => nameSheet.open(floorplan)}
+              onOpenMenu={() => menu.open(floorplan, index)}
+              onRemove={() => editor.removeItem(floorplan)}
+            />
+          ))}
+        </ListCard>
+      </MediaSection>
+      <ActionSheet
+        isVisible={menu.isVisible}
+        title={menu.item?.name}
+        actions={menuActions}
+        onClose={menu.close}
+      />
+      {nameSheet.isVisible && (
+        <FloorplanNameSheet
+          floorplan={nameSheet.item}
+          onRename={(name) => editor.changeItem(nameSheet.item, { name })}
+          onClose={nameSheet.close}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { marginLeft: spacing.md, marginVertical: spacing.sm },
+});

@@ -1,0 +1,120 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import { NestedReorderableList } from 'react-native-reorderable-list';
+import { PHOTO_MAX_COUNT } from '../../../../functions/domain/media.js';
+import { ROOM_LABELS } from '../../../../functions/domain/rooms.js';
+import { ActionSheet } from '../../../components/common/ActionSheet.js';
+import { Badge } from '../../../components/common/Badge.js';
+import { Card } from '../../../components/common/Card.js';
+import { StoredImage } from '../../../components/media/StoredImage.js';
+import { useMediaUrlPrefetch } from '../../../hooks/media/useMediaUrlPrefetch.js';
+import { useDraftItems } from '../../../hooks/properties/useDraftItems.js';
+import { usePhotoCrop } from '../../../hooks/properties/usePhotoCrop.js';
+import { sizes, spacing } from '../../../theme/index.js';
+import { CropModal } from '../../media/CropModal.js';
+import { listMoveActions, useItemSheet } from './itemSheets.js';
+import { MediaSection } from './MediaSection.js';
+import { DRAG_DELAY_MS, PhotoRow } from './PhotoRow.js';
+import { RoomSheet } from './RoomSheet.js';
+
+// Limited to the handles, and later than their long press, so that the form still scrolls.
+function createDragGesture() {
+  return Gesture.Pan()
+    .hitSlop({ left: 0, width: sizes.touchTarget })
+    .activateAfterLongPress(DRAG_DELAY_MS + 20);
+}
+
+export function PhotoSection({ draft, importState, error }) {
+  const editor = useDraftItems(draft, 'photo');
+  const crop = usePhotoCrop(draft.propertyId);
+  const menu = useItemSheet();
+  const roomSheet = useItemSheet();
+  const [dragGesture] = useState(createDragGesture);
+  const photos = editor.items;
+  useMediaUrlPrefetch(photos.map((photo) => (photo.localFile ? null : photo.storageKey)));
+
+  function handleReorder({ from, to }) {
+    editor.moveItem(photos[from], to);
+    editor.playHaptic();
+  }
+
+  const menuActions = [
+    menu.index > 0 && {
+      label: 'Make cover',
+      icon: 'star-outline',
+      onPress: () => editor.moveItem(menu.item, 0),
+    },
+    ...listMoveActions(editor, menu),
+    // A pending save could commit, and close the editor, in the middle of the crop.
+    !draft.save && {
+      label: 'Crop or rotate',
+      icon: 'crop',
+      onPress: () => crop.openCrop(menu.item),
+    },
+    {
+      label: 'Remove photo',
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: () => editor.removeItem(menu.item),
+    },
+  ];
+
+  return (
+    <>
+      <MediaSection kind="photo" editor={editor} importState={importState} error={error}>
+        <Card isPadded={false}>
+          <View>
+            <StoredImage
+              storageKey={photos[0]?.storageKey}
+              localFile={photos[0]?.localFile}
+              style={styles.cover}
+            />
+            <Badge
+              tone="overlay"
+              label={crop.isOpening ? 'Opening the photo…' : 'Cover photo'}
+              style={styles.coverBadge}
+            />
+          </View>
+          <NestedReorderableList
+            data={photos}
+            keyExtractor={(photo) => photo.id}
+            renderItem={({ item, index }) => (
+              <PhotoRow
+                photo={item}
+                index={index}
+                onChooseRoom={() => roomSheet.open(item, index)}
+                onOpenMenu={() => menu.open(item, index)}
+                onRemove={() => editor.removeItem(item)}
+              />
+            )}
+            onReorder={handleReorder}
+            panGesture={dragGesture}
+            initialNumToRender={PHOTO_MAX_COUNT}
+            scrollEnabled={false}
+            keyboardShouldPersistTaps="handled"
+          />
+        </Card>
+      </MediaSection>
+      <ActionSheet
+        isVisible={menu.isVisible}
+        title={`Photo ${menu.index + 1}`}
+        subtitle={ROOM_LABELS[menu.item?.roomTag]}
+        actions={menuActions}
+        onClose={menu.close}
+      />
+      <RoomSheet
+        isVisible={roomSheet.isVisible}
+        photo={roomSheet.item}
+        onChoose={(roomTag) => editor.changeItem(roomSheet.item, { roomTag })}
+        onClose={roomSheet.close}
+      />
+      <CropModal localFile={crop.sourceFile} onCancel={crop.closeCrop} onDone={crop.applyCrop} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { aspectRatio: 2.2 },
+  coverBadge: { position: 'absolute', top: spacing.md, left: spacing.md },
+});
