@@ -10,7 +10,7 @@ import {
   isSupportedTimeZone,
 } from '../../functions/domain/timeZones.js';
 import { getJoinWindow, getLobbyOpensAt } from '../../functions/domain/viewings.js';
-import { formatDay, formatTime } from './dates.js';
+import { formatTime } from './dates.js';
 
 const HOURLY_COUNTDOWN_LIMIT_MS = 12 * HOUR_MS;
 const DEFAULT_START_HOURS = { earliest: 9, latest: 19 };
@@ -44,11 +44,6 @@ export function formatHostTime({ startsAt, timeZone }) {
   const hostTime = formatZonedTime(startsAt, timeZone);
   if (hostTime === formatTime(startsAt)) return null;
   return `${hostTime} ${formatTimeZone(startsAt, timeZone)}`;
-}
-
-/** `Today, 12:30`. */
-export function formatStart(startsAt, now) {
-  return `${formatDay(startsAt, now)}, ${formatTime(startsAt)}`;
 }
 
 /** The calendar day of `day` at the clock time of `time`, in the device's zone. */

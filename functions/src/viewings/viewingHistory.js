@@ -1,5 +1,6 @@
 import { logger } from 'firebase-functions';
 import { createPropertySummary, groupMedia } from '../../domain/properties.js';
+import { getValidQuestions } from '../../domain/questionnaires.js';
 import { createStorageKey } from '../../domain/storageKeys.js';
 import { getRecord, listRecords } from '../core/documents.js';
 import { copyStoredFile } from '../media/storedFiles.js';
@@ -53,7 +54,7 @@ export async function createViewingHistory(context, viewing) {
 
   return {
     property: { ...summary, coverKey: coverCopy?.storageKey ?? summary.coverKey },
-    questions: questionnaire?.questions ?? [],
+    questions: getValidQuestions(questionnaire),
     listingPhotos: copies.map(({ storageKey, roomTag }) => ({ storageKey, roomTag })),
   };
 }

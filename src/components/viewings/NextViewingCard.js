@@ -45,7 +45,12 @@ export function NextViewingCard({ viewing, now, detail, action, onPress }) {
               {[detail, formatJoinOpening(viewing, now)].filter(Boolean).join(' · ')}
             </AppText>
           </View>
-          <Icon name="chevron-right" size={22} color={colors.secondaryOnDark} style={styles.chevron} />
+          <Icon
+            name="chevron-right"
+            size={22}
+            color={colors.secondaryOnDark}
+            style={styles.chevron}
+          />
         </View>
       </PressableArea>
       <Button icon="video-outline" isCompact {...action} />

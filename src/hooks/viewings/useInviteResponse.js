@@ -2,7 +2,7 @@ import { showToast } from '../../utils/toast.js';
 import { useAction } from '../useAction.js';
 import { useServices } from '../useServices.js';
 
-/** Returns the `accept` and `decline` actions of an invite, and whether either `isPending`. */
+/** Returns the `accept` and `decline` actions of an invite. */
 export function useInviteResponse(inviteId) {
   const { invites } = useServices();
 
@@ -15,5 +15,5 @@ export function useInviteResponse(inviteId) {
     showToast('Invitation declined');
   });
 
-  return { accept, decline, isPending: accept.isPending || decline.isPending };
+  return { accept, decline };
 }

@@ -18,9 +18,13 @@ export function createInviteLinkService({ adapters, config, deviceStorage, callF
       : deviceStorage.remove(STORAGE_KEY);
   }
 
+  function openLink({ inviteId, token = null }) {
+    return setPendingLink({ inviteId, token, isPreviewed: false });
+  }
+
   function receiveUrl(url) {
     const link = url ? parseInviteLink(url, config.linkOrigin) : null;
-    if (link) setPendingLink({ ...link, isPreviewed: false });
+    if (link) openLink(link);
   }
 
   async function restorePendingLink() {
@@ -37,6 +41,7 @@ export function createInviteLinkService({ adapters, config, deviceStorage, callF
 
   return {
     ...store,
+    openLink,
     /** Keeps `link` for the next signed-in user, without showing it again before that. */
     keepUntilSignIn: ({ inviteId, token = null }) =>
       setPendingLink({ inviteId, token, isPreviewed: true }),

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { createInviteDeepLink, parseInvitePath } from '../../../domain/invites.js';
+import { APP_SCHEME, createInviteDeepLink, parseInvitePath } from '../../../domain/invites.js';
 import { defineEndpoint } from '../../core/definitions.js';
 import { LOGO_URL } from '../../mail/brand.js';
 import { createAndroidAssociation, createAppleAssociation } from './associationFiles.js';
@@ -19,7 +19,13 @@ const PAGE_HEADERS = {
   'X-Robots-Tag': 'noindex',
 };
 
-/** Serves the invite page and the files that let iOS and Android open its links in the app. */
+function getLinkTarget(request) {
+  if (request.path === '/open') return { kind: 'app', deepLink: `${APP_SCHEME}://` };
+  const link = parseInvitePath(request.url);
+  return link && { kind: 'invite', deepLink: createInviteDeepLink(link) };
+}
+
+/** Serves the pages behind e-mail buttons, and the files that let iOS and Android skip them. */
 export const links = defineEndpoint({
   async execute({ context, request, response }) {
     if (request.method !== 'GET' && request.method !== 'HEAD') {
@@ -33,11 +39,10 @@ export const links = defineEndpoint({
       return;
     }
 
-    const link = parseInvitePath(request.url);
-    const deepLink = link && createInviteDeepLink(link);
-    const page = renderLinkPage({ deepLink, logo: await readFile(LOGO_URL) });
+    const target = getLinkTarget(request);
+    const page = renderLinkPage({ target, logo: await readFile(LOGO_URL) });
     response
-      .status(link ? 200 : 404)
+      .status(target ? 200 : 404)
       .set(PAGE_HEADERS)
       .type('html')
       .send(page);

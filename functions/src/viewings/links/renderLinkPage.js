@@ -32,14 +32,22 @@ function renderInviteContent(deepLink) {
 </ol>`;
 }
 
+function renderAppContent(deepLink) {
+  return `<h1>Continue in the app</h1>
+<p>Your viewings, reports and messages are in Porchlight on your phone.</p>
+<a href="${escapeHtml(deepLink)}">Open Porchlight</a>`;
+}
+
+const CONTENT_RENDERERS = { invite: renderInviteContent, app: renderAppContent };
+
 const NOT_FOUND_CONTENT = `<h1>This link doesn’t work</h1>
 <p>Part of it may be missing. Go back to the e-mail and tap its button, or open Porchlight and look under Viewings.</p>`;
 
-/** The page reads no document, so it is the same for every invite. `deepLink` null renders 404. */
-export function renderLinkPage({ deepLink, logo }) {
+/** The page reads no document, so it is the same for every invite. A null `target` is a 404. */
+export function renderLinkPage({ target, logo }) {
   return `<!doctype html>
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="theme-color" content="${colors.navy}"><title>Porchlight</title><style>${STYLE_SHEET}</style></head>
 <body><header><img src="data:image/png;base64,${logo.toString('base64')}" width="64" height="64" alt="">Porchlight</header>
-<main>${deepLink ? renderInviteContent(deepLink) : NOT_FOUND_CONTENT}</main></body></html>`;
+<main>${target ? CONTENT_RENDERERS[target.kind](target.deepLink) : NOT_FOUND_CONTENT}</main></body></html>`;
 }

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { formatCount } from '../../../functions/domain/text.js';
+import { Button } from '../../components/common/Button.js';
+import { Card } from '../../components/common/Card.js';
+import { Dialog } from '../../components/common/Dialog.js';
+import { EmptyState } from '../../components/common/EmptyState.js';
+import { ListRow } from '../../components/common/ListRow.js';
+import { Avatar } from '../../components/users/Avatar.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useConnectivity } from '../../hooks/useConnectivity.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useSession } from '../../hooks/useSession.js';
+import { getErrorMessage } from '../../utils/errorMessages/index.js';
+import { InviteFrame } from './InviteFrame.js';
+
+/** Shown to an account whose address is not the invited one. */
+export function InviteOnly({ link }) {
+  const navigation = useNavigation();
+  const { inviteLinks } = useServices();
+  const { email, profile, signOut } = useSession();
+  const { unsentCount } = useConnectivity();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+
+  // Sign-out goes first: while Home is mounted it would consume the link again.
+  const accountSwitch = useAction(async () => {
+    await signOut();
+    await inviteLinks.openLink(link);
+  });
+
+  return (
+    <InviteFrame
+      footer={
+        <>
+          <Button
+            label="Switch account"
+            icon="account-switch-outline"
+            onPress={unsentCount > 0 ? () => setIsDialogVisible(true) : accountSwitch.run}
+          />
+          <Button label="Stay signed in" variant="text" isCompact onPress={navigation.goBack} />
+        </>
+      }
+    >
+      <EmptyState
+        illustration="locked"
+        title={getErrorMessage({ code: 'invite-only' })}
+        message="The invitation was sent to a different e-mail address. Switch to that account, or ask the landlord to invite this one."
+      />
+      {profile && (
+        <Card isPadded={false}>
+          <ListRow title="Signed in as" subtitle={email} leading={<Avatar person={profile} />} />
+        </Card>
+      )}
+      <Dialog
+        isVisible={isDialogVisible}
+        icon="cloud-off-outline"
+        title="Sign out now?"
+        message={`${formatCount(unsentCount, 'item')} on this phone will be lost without being sent.`}
+        confirmLabel="Sign out"
+        isDestructive
+        onConfirm={accountSwitch.run}
+        onCancel={() => setIsDialogVisible(false)}
+      />
+    </InviteFrame>
+  );
+}

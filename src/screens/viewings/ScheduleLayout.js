@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { formatTimeZone, isSupportedTimeZone } from '../../../functions/domain/timeZones.js';
+import { AppText } from '../../components/common/AppText.js';
+import { Dialog } from '../../components/common/Dialog.js';
+import { Notice } from '../../components/common/Notice.js';
+import { OfflineBanner } from '../../components/common/OfflineBanner.js';
+import { Screen } from '../../components/common/Screen.js';
+import { ScreenHeader } from '../../components/common/ScreenHeader.js';
+import { useConnectivity } from '../../hooks/useConnectivity.js';
+import { colors, spacing } from '../../theme/index.js';
+import { formatDate, formatTime } from '../../utils/dates.js';
+import { getErrorMessage } from '../../utils/errorMessages/index.js';
+
+function TimeSummary({ time: { values, endsAt, now } }) {
+  const { startsAt, timeZone } = values;
+  return (
+    <View style={styles.summary}>
+      <AppText variant="label" weight="semibold" color={colors.heading}>
+        {`${formatDate(startsAt, now)}, ${formatTime(startsAt)}–${formatTime(endsAt)}`}
+      </AppText>
+      <AppText variant="label" color={colors.secondary}>
+        {isSupportedTimeZone(timeZone) ? formatTimeZone(startsAt, timeZone) : timeZone}
+      </AppText>
+    </View>
+  );
+}
+
+/** The frame of both scheduling forms. `form` is the result of `useScheduleSubmission`. */
+export function ScheduleLayout({ title, time, form, submitButton, scrollRef, children }) {
+  const navigation = useNavigation();
+  const connectivity = useConnectivity();
+
+  return (
+    <Screen
+      header={<ScreenHeader title={title} onClose={navigation.goBack} />}
+      banner={<OfflineBanner {...connectivity} />}
+      scrollRef={scrollRef}
+      contentStyle={styles.content}
+      footer={
+        <>
+          {form.error && (
+            <Notice tone="red" icon="alert-circle-outline" message={getErrorMessage(form.error)} />
+          )}
+          <TimeSummary time={time} />
+          {submitButton}
+        </>
+      }
+    >
+      {children}
+      <Dialog
+        title="Discard your changes?"
+        message="Nothing has been sent yet, and what you entered will be lost."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        {...form.discardDialog}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 20 },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    marginBottom: spacing.xs,
+  },
+});

@@ -1,0 +1,191 @@
+import { format } from 'date-fns/format';
+import { MINUTE_MS } from '../../functions/domain/time.js';
+import { createViewing, getInviteLink } from '../fixtures/viewings.js';
+import { createSampleHome, createViewingScene, getNoonInDays } from '../fixtures/viewingScenes.js';
+import { captureScreen } from '../support/browser/captureScreen.js';
+import { expect, test } from '../support/browser/test.js';
+import { getButton, openViewingsTab, pickStartTime } from '../support/browser/viewingSteps.js';
+import { createTestUser, createUniqueEmail } from '../support/users.js';
+
+function scrollTo(locator) {
+  return { beforeCapture: () => locator.scrollIntoViewIfNeeded() };
+}
+
+test('host tab and viewing detail', async ({ server, openPhone }) => {
+  const { host, viewings } = await createViewingScene(server);
+  const phone = await openPhone(host);
+  const { page } = phone;
+  const openViewing = ({ invites }) => phone.openLink(getInviteLink(server, invites[0].id));
+
+  await openViewingsTab(page);
+  await expect(page.getByText('Next viewing')).toBeVisible();
+  await captureScreen(page, 'viewings-host');
+  await captureScreen(page, 'viewings-host-end', scrollTo(getButton(page, /Nobody joined/)));
+  await getButton(page, 'See all').click();
+  await captureScreen(page, 'viewings-host-past');
+  await getButton(page, 'Back').click();
+
+  await server.firestore
+    .doc(`invites/${viewings.next.invites[2].id}`)
+    .update({ deliveryState: 'failed' });
+  await expect(page.getByText('1 invitation not delivered')).toBeVisible();
+  await captureScreen(page, 'viewings-host-undelivered', scrollTo(getButton(page, 'Review')));
+  await getButton(page, 'Review').click();
+  await expect(page.getByText('Anya Brandt')).toBeVisible();
+  await captureScreen(page, 'viewings-detail');
+  await getButton(page, /Anya Brandt/).click();
+  await captureScreen(page, 'viewings-detail-invitee');
+  await getButton(page, 'Withdraw invitation').click();
+  await captureScreen(page, 'viewings-detail-withdraw');
+  await getButton(page, 'Keep invitation').click();
+  await getButton(page, 'Invite more').click();
+  await page.getByRole('textbox').fill('sam.okoye@example.com, ');
+  await captureScreen(page, 'viewings-detail-invite-more');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Cancel viewing').click();
+  await captureScreen(page, 'viewings-detail-cancel');
+  await getButton(page, 'Keep viewing').click();
+  await getButton(page, 'Reschedule').click();
+  await captureScreen(page, 'viewings-reschedule');
+
+  await openViewing(viewings.ended);
+  await expect(page.getByRole('heading', { name: 'Reports' })).toBeVisible();
+  await captureScreen(page, 'viewings-detail-ended');
+  await openViewing(viewings.cancelled);
+  await expect(page.getByText('This viewing was cancelled')).toBeVisible();
+  await captureScreen(page, 'viewings-detail-cancelled');
+});
+
+test('schedule form', async ({ server, openPhone }) => {
+  const host = await createTestUser(server);
+  const phone = await openPhone(host);
+  const { page } = phone;
+  await openViewingsTab(page);
+  await expect(page.getByText('Schedule your first viewing')).toBeVisible();
+  await captureScreen(page, 'viewings-host-empty');
+  await getButton(page, 'Schedule viewing').click();
+  await expect(page.getByText('List a property first')).toBeVisible();
+  await captureScreen(page, 'viewings-schedule-no-property');
+  await getButton(page, 'Close').click();
+
+  await createSampleHome(server, { home: 'mews', ownerId: host.userId });
+  const loft = await createSampleHome(server, { home: 'loft', ownerId: host.userId });
+  const startsAt = getNoonInDays(4);
+  await createViewing(server, { hostId: host.userId, property: loft, startsAt, durationMin: 90 });
+  await getButton(page, 'New viewing').click();
+  await getButton(page, 'Send invitations').click();
+  await captureScreen(page, 'viewings-schedule-errors');
+  await getButton(page, /Choose a property/).click();
+  await captureScreen(page, 'viewings-schedule-property');
+  await page.getByRole('radio', { name: /Mews house/ }).click();
+  await page.getByRole('textbox').fill('anya.brandt@example.com, joel.varley@example.com');
+  await captureScreen(page, 'viewings-schedule');
+  await pickStartTime(page, { date: format(startsAt, 'yyyy-MM-dd'), time: '13:00' });
+  await expect(page.getByText('This overlaps another viewing')).toBeVisible();
+  await captureScreen(page, 'viewings-schedule-overlap');
+  await phone.setOnline(false);
+  await getButton(page, 'Send 2 invitations').click();
+  await captureScreen(page, 'viewings-schedule-offline');
+  await getButton(page, 'Close').click();
+  await captureScreen(page, 'viewings-schedule-discard');
+});
+
+test('tenant tab and invites', async ({ server, openPhone }) => {
+  const { tenant, viewings } = await createViewingScene(server);
+  const phone = await openPhone(tenant);
+  const { page } = phone;
+  await expect(page.getByText(/Report ready/)).toBeVisible();
+  await captureScreen(page, 'viewings-tenant');
+  await captureScreen(page, 'viewings-tenant-end', scrollTo(getButton(page, /· Declined/)));
+
+  const expectedTexts = {
+    unanswered: 'You’re invited',
+    next: 'You’re going',
+    declined: 'You declined',
+    revoked: 'This invitation was withdrawn',
+    cancelled: 'This viewing was cancelled',
+    expired: 'This invitation has expired',
+    ended: 'View your report',
+  };
+  for (const [name, text] of Object.entries(expectedTexts)) {
+    await phone.openLink(getInviteLink(server, viewings[name].invites[0].id));
+    await expect(page.getByText(text)).toBeVisible();
+    await captureScreen(page, `viewings-invite-${name}`);
+  }
+  await phone.openLink(getInviteLink(server, viewings.next.invites[2].id));
+  await expect(page.getByText('This viewing is invite-only')).toBeVisible();
+  await captureScreen(page, 'viewings-invite-only');
+
+  await phone.setOnline(false);
+  await phone.restart();
+  await captureScreen(page, 'viewings-tenant-offline');
+});
+
+test('invite links before verification', async ({ server, openPhone }) => {
+  const host = await createTestUser(server);
+  const tenant = await createTestUser(server, { role: 'tenant', isEmailVerified: false });
+  const property = await createSampleHome(server, { home: 'mews', ownerId: host.userId });
+  const { invites } = await createViewing(server, {
+    hostId: host.userId,
+    property,
+    startsAt: getNoonInDays(3),
+    invites: [{ email: tenant.email }],
+  });
+  const link = getInviteLink(server, invites[0].id);
+
+  const visitor = await openPhone(null, { link, timezoneId: 'America/New_York' });
+  await expect(getButton(visitor.page, 'Sign in to accept')).toBeVisible();
+  await captureScreen(visitor.page, 'viewings-invite-signed-out');
+
+  const phone = await openPhone(tenant);
+  await expect(phone.page.getByText('Viewings arrive by invitation')).toBeVisible();
+  await captureScreen(phone.page, 'viewings-tenant-empty');
+  await phone.openLink(link);
+  await expect(getButton(phone.page, 'Verify e-mail to accept')).toBeVisible();
+  await captureScreen(phone.page, 'viewings-invite-unverified');
+});
+
+test('invalid invite link', async ({ server, openPhone, allowFailedRequests }) => {
+  allowFailedRequests(/getInvitePreview/);
+  const { page } = await openPhone(null, { link: getInviteLink(server, 'missing') });
+  await expect(page.getByText('This link doesn’t work')).toBeVisible();
+  await captureScreen(page, 'viewings-invite-invalid');
+});
+
+test('longest text', async ({ server, openPhone }) => {
+  const displayName = 'Wilhelmina Featherstonehaugh-Cholmondeley de la Montagne III';
+  const host = await createTestUser(server, { displayName });
+  const invitee = await createTestUser(server, { displayName });
+  const property = await createSampleHome(server, {
+    home: 'cottage',
+    ownerId: host.userId,
+    title: 'Exceptionally spacious Victorian garden cottage with workshop and river frontage',
+    addressText: 'Upper Maisonette, 128 Great Northumberland Crescent, '.repeat(4).slice(0, 200),
+    rentAmount: 1_250_000.5,
+  });
+  const common = { hostId: host.userId, property, timeZone: 'America/Argentina/Buenos_Aires' };
+  await createViewing(server, {
+    ...common,
+    startsAt: Date.now() + 710 * MINUTE_MS,
+    invites: [{ email: invitee.email }],
+  });
+  const { invites } = await createViewing(server, {
+    ...common,
+    status: 'live',
+    tenantIds: [invitee.userId],
+    invites: [{ email: createUniqueEmail('a'.repeat(50)) }],
+  });
+  const link = getInviteLink(server, invites[0].id);
+
+  const hostPhone = await openPhone(host, { link });
+  await expect(hostPhone.page.getByText('Joined')).toBeVisible();
+  await captureScreen(hostPhone.page, 'viewings-detail-live-long');
+
+  const { page } = await openPhone(invitee, { link });
+  await expect(getButton(page, 'Switch to tenant')).toBeVisible();
+  await captureScreen(page, 'viewings-invite-landlord-long');
+  await getButton(page, 'Switch to tenant').click();
+  await getButton(page, 'Back').click();
+  await expect(page.getByText('1 new')).toBeVisible();
+  await captureScreen(page, 'viewings-tenant-long');
+});

@@ -1,0 +1,21 @@
+/** A string `name` must match in full. */
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function openViewingsTab(page) {
+  return page.getByRole('tab', { name: 'Viewings' }).click();
+}
+
+async function pickValue(page, { buttonName, inputLabel, value }) {
+  await getButton(page, buttonName).click();
+  await page.getByLabel(inputLabel).fill(value);
+  await getButton(page, 'Done').click();
+  await page.getByLabel(inputLabel).waitFor({ state: 'detached' });
+}
+
+/** @param {{date: string, time: string}} start As `2027-03-20` and `18:00`. */
+export async function pickStartTime(page, { date, time }) {
+  await pickValue(page, { buttonName: /^Date,/, inputLabel: 'Viewing date', value: date });
+  await pickValue(page, { buttonName: /^Start time,/, inputLabel: 'Viewing time', value: time });
+}
