@@ -13,7 +13,8 @@ const isUploaded = (filePath) => !/node_modules|\.test\.js$|\.env/.test(filePath
 /** Lists the functions with the SDK's own loader, which the deploy tool also uses. */
 function discoverFunctionNames(directory) {
   const manifestPath = path.join(directory, 'manifest.json');
-  runTool(path.join(directory, 'node_modules/.bin/firebase-functions'), [directory], {
+  runTool(path.join(directory, 'node_modules/.bin/firebase-functions'), [], {
+    cwd: directory,
     env: { FUNCTIONS_MANIFEST_OUTPUT_PATH: manifestPath, GCLOUD_PROJECT: 'demo-porchlight' },
   });
   return Object.keys(JSON.parse(readFileSync(manifestPath, 'utf8')).endpoints);
