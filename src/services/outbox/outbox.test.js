@@ -1,0 +1,279 @@
+import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
+import {
+  buildMessageWrite,
+  buildRatingWrite,
+  createOutboxHarness,
+} from '../../../tests/support/outboxHarness.js';
+
+const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+let harness;
+
+const listDocumentIds = () => [...harness.documents.keys()];
+
+async function enqueueFailedMessage(documentId) {
+  harness.serverBehavior = 'fail';
+  await harness.outbox.enqueue(buildMessageWrite(documentId));
+  await advanceTime(13_000);
+  harness.serverBehavior = 'accept';
+  return harness.outbox.getState().entries[0];
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  harness = createOutboxHarness();
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
+
+describe('sending', () => {
+  test('keeps a sent entry until its listener has had time to deliver the document', async () => {
+    await harness.outbox.enqueue(buildMessageWrite('a'));
+
+    await advanceTime(9000);
+    expect(harness.listStatuses()).toEqual(['sent']);
+    await advanceTime(1000);
+    expect(harness.listStatuses()).toEqual([]);
+  });
+
+  test('holds a write back until the one before it in its group is sent', async () => {
+    harness.serverBehavior = 'fail';
+    await harness.outbox.enqueue(buildMessageWrite('a'));
+    harness.serverBehavior = 'accept';
+    await harness.outbox.enqueue(buildMessageWrite('b'));
+
+    await advanceTime(3000);
+
+    expect(listDocumentIds()).toEqual(['a', 'b']);
+  });
+
+  test('does not hold a write back for another group', async () => {
+    harness.serverBehavior = 'loseRequest';
+    await harness.outbox.enqueue(buildMessageWrite('a', 'first thread'));
+    harness.serverBehavior = 'accept';
+
+    await harness.outbox.enqueue(buildMessageWrite('b', 'second thread'));
+
+    expect(listDocumentIds()).toEqual(['b']);
+  });
+
+  test('sends only the newer of two ratings queued offline', async () => {
+    harness.setOnline(false);
+    await harness.outbox.enqueue(buildRatingWrite(2));
+    await harness.outbox.enqueue(buildRatingWrite(4));
+
+    harness.setOnline(true);
+    await advanceTime();
+
+    expect(harness.requestCount).toBe(1);
+    expect(harness.documents.get('rating')).toEqual({ rating: 4 });
+  });
+
+  test('sends a rating that replaced one in flight', async () => {
+    harness.serverBehavior = 'loseResponse';
+    await harness.outbox.enqueue(buildRatingWrite(2));
+    harness.serverBehavior = 'accept';
+    await harness.outbox.enqueue(buildRatingWrite(4));
+
+    await advanceTime(8000);
+
+    expect(harness.documents.get('rating')).toEqual({ rating: 4 });
+  });
+
+  test('sends one request for a burst of delayed writes', async () => {
+    await harness.outbox.enqueue({ ...buildRatingWrite(1), delayMs: 800 });
+    await advanceTime(500);
+    await harness.outbox.enqueue({ ...buildRatingWrite(2), delayMs: 800 });
+
+    await advanceTime(800);
+
+    expect(harness.requestCount).toBe(1);
+  });
+
+  test('counts unsent entries, except those that the upload queue counts', async () => {
+    harness.setOnline(false);
+
+    await harness.outbox.enqueue(buildMessageWrite('a'));
+    await harness.outbox.enqueue({ ...buildMessageWrite('b'), hasUpload: true });
+
+    expect(harness.outbox.unsent.getState().count).toBe(1);
+  });
+});
+
+describe('failing', () => {
+  test('marks an entry failed after three attempts, and stops', async () => {
+    await enqueueFailedMessage('a');
+
+    await advanceTime(600_000);
+
+    expect(harness.requestCount).toBe(3);
+    expect(harness.listStatuses()).toEqual(['failed']);
+  });
+
+  test('sends a failed entry on retry', async () => {
+    const { entryId } = await enqueueFailedMessage('a');
+
+    await harness.outbox.retry(entryId);
+
+    expect(listDocumentIds()).toEqual(['a']);
+  });
+
+  test('sends later writes past a failed one', async () => {
+    await enqueueFailedMessage('a');
+
+    await harness.outbox.enqueue(buildMessageWrite('b'));
+
+    expect(listDocumentIds()).toEqual(['b']);
+  });
+
+  test('does not restore a discarded entry', async () => {
+    const { entryId } = await enqueueFailedMessage('a');
+
+    await harness.outbox.discard(entryId);
+    harness.restart();
+    await advanceTime();
+
+    expect(harness.listStatuses()).toEqual([]);
+  });
+
+  test('keeps a denied entry across a restart and never retries it', async () => {
+    harness.serverBehavior = 'deny';
+    await harness.outbox.enqueue(buildMessageWrite('a'));
+    await advanceTime();
+
+    harness.restart();
+    await advanceTime(600_000);
+    await harness.outbox.retry(harness.outbox.getState().entries[0].entryId);
+
+    expect(harness.requestCount).toBe(1);
+    expect(harness.listStatuses()).toEqual(['refused']);
+  });
+});
+
+describe('faults', () => {
+  test('makes no attempt while offline', async () => {
+    harness.setOnline(false);
+    await harness.outbox.enqueue(buildMessageWrite('a'));
+
+    await advanceTime(600_000);
+
+    expect(harness.requestCount).toBe(0);
+    expect(harness.listStatuses()).toEqual(['sending']);
+  });
+
+  test.each(['fail', 'loseRequest'])(
+    'outlasts 10 s of a network that reports online (%s)',
+    async (serverBehavior) => {
+      harness.serverBehavior = serverBehavior;
+      await harness.outbox.enqueue(buildMessageWrite('a'));
+      await advanceTime(10_000);
+
+      harness.serverBehavior = 'accept';
+      await advanceTime(3000);
+
+      expect(harness.listStatuses()).toEqual(['sent']);
+    },
+  );
+
+  test.each(['fail', 'loseRequest'])(
+    'keeps sending through a network that flaps ten times (%s)',
+    async (serverBehavior) => {
+      harness.serverBehavior = serverBehavior;
+      await harness.outbox.enqueue(buildMessageWrite('a'));
+
+      for (let flapCount = 0; flapCount < 10; flapCount += 1) {
+        harness.setOnline(false);
+        await advanceTime(1000);
+        harness.setOnline(true);
+        await advanceTime(4000);
+      }
+
+      expect(harness.listStatuses()).toEqual(['sending']);
+    },
+  );
+
+  test('sends at once on reconnection, without waiting for a request that hangs', async () => {
+    harness.serverBehavior = 'loseRequest';
+    await harness.outbox.enqueue(buildMessageWrite('a'));
+    harness.setOnline(false);
+    harness.serverBehavior = 'accept';
+
+    harness.setOnline(true);
+    await advanceTime();
+
+    expect(harness.listStatuses()).toEqual(['sent']);
+  });
+
+  test('reports a write as sent when its first response was lost', async () => {
+    harness.serverBehavior = 'loseResponse';
+    await harness.outbox.enqueue(buildMessageWrite('a'));
+    harness.serverBehavior = 'accept';
+
+    await advanceTime(11_000);
+
+    expect(harness.listStatuses()).toEqual(['sent']);
+  });
+
+  test('sends an entry again after being killed during its request', async () => {
+    harness.serverBehavior = 'loseRequest';
+    await harness.outbox.enqueue(buildMessageWrite('a'));
+    harness.serverBehavior = 'accept';
+
+    harness.restart();
+    await advanceTime();
+
+    expect(listDocumentIds()).toEqual(['a']);
+  });
+
+  test('keeps earlier entries after being killed during a storage write', async () => {
+    harness.setOnline(false);
+    await harness.outbox.enqueue(buildMessageWrite('a'));
+    jest.spyOn(harness.asyncStorage, 'setItem').mockReturnValue(new Promise(() => {}));
+    harness.outbox.enqueue(buildMessageWrite('b'));
+    await advanceTime();
+
+    harness.restart();
+    harness.setOnline(true);
+    await advanceTime();
+
+    expect(listDocumentIds()).toEqual(['a']);
+  });
+
+  test('queues a write made during start-up behind the restored entries', async () => {
+    harness.setOnline(false);
+    await harness.outbox.enqueue(buildMessageWrite('a'));
+
+    harness.restart();
+    harness.outbox.enqueue(buildMessageWrite('b'));
+    harness.setOnline(true);
+    await advanceTime();
+
+    expect(listDocumentIds()).toEqual(['a', 'b']);
+  });
+
+  test('rejects a write that cannot be stored, and does not send it', async () => {
+    await advanceTime();
+    jest.spyOn(harness.asyncStorage, 'setItem').mockRejectedValue(new Error('Disk full'));
+
+    await expect(harness.outbox.enqueue(buildMessageWrite('a'))).rejects.toThrow('Disk full');
+
+    expect(harness.requestCount).toBe(0);
+  });
+
+  test('recovers when the result of an attempt cannot be stored', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    harness.setOnline(false);
+    await harness.outbox.enqueue(buildMessageWrite('a'));
+    jest
+      .spyOn(harness.asyncStorage, 'setItem')
+      .mockResolvedValueOnce()
+      .mockRejectedValueOnce(new Error('Disk full'));
+
+    harness.setOnline(true);
+    await advanceTime(3000);
+
+    expect(harness.listStatuses()).toEqual(['sent']);
+  });
+});
