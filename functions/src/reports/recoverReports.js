@@ -3,12 +3,12 @@ import { createFailureFields } from './reportRuns.js';
 
 const BATCH_MAX_COUNT = 200;
 
-function recoverReport({ firestore, getNow }, reportId) {
+export function recoverReport({ firestore, getNow }, reportId) {
   const reference = firestore.doc(`reports/${reportId}`);
   return firestore.runTransaction(async (transaction) => {
     const report = await getRecord(reference, transaction);
     const now = getNow();
-    if (!report?.dueAt || report.dueAt >= now) return;
+    if (report === null || report.dueAt === null || report.dueAt >= now) return;
     transaction.update(
       reference,
       report.state === 'generating'

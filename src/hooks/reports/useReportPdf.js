@@ -5,7 +5,7 @@ import { useAction } from '../useAction.js';
 import { useServices } from '../useServices.js';
 
 /**
- * Returns `{ uri, error, isOutdated, retry, share, save }` for the report's PDF. `uri` keeps the
+ * Returns `{ file, error, isOutdated, retry, share, save }` for the report's PDF. `file` stays the
  * previous PDF until its successor has been downloaded. `share` and `save` come from `useAction`.
  */
 export function useReportPdf(report) {
@@ -22,7 +22,7 @@ export function useReportPdf(report) {
       if (isCurrent) setResult((previous) => ({ ...previous, ...changes, requestedKey: pdfKey }));
     }
     reportFiles.openPdf({ id, pdfKey }).then(
-      (file) => updateResult({ file, error: null }),
+      (openedFile) => updateResult({ file: openedFile, error: null }),
       (error) => updateResult({ error }),
     );
     return () => {
@@ -30,10 +30,10 @@ export function useReportPdf(report) {
     };
   }, [reportFiles, id, pdfKey, connectionCount, retryCount]);
 
-  const uri = pdfKey === null ? null : (result.file?.uri ?? null);
-  const share = useAction(() => reportFiles.sharePdf(report, uri));
+  const file = pdfKey === null ? null : result.file;
+  const share = useAction(() => reportFiles.sharePdf(report, file.uri));
   const save = useAction(async () => {
-    await reportFiles.savePdf(report, uri);
+    await reportFiles.savePdf(report, file.uri);
     showToast('Report saved');
   });
 
@@ -42,7 +42,6 @@ export function useReportPdf(report) {
     setRetryCount(retryCount + 1);
   }
 
-  const isOutdated =
-    uri !== null && result.requestedKey === pdfKey && result.file.pdfKey !== pdfKey;
-  return { uri, error: result.error, isOutdated, retry, share, save };
+  const isOutdated = file !== null && result.requestedKey === pdfKey && file.pdfKey !== pdfKey;
+  return { file, error: result.error, isOutdated, retry, share, save };
 }

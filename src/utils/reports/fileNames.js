@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 
 /** Two parts of four-byte characters still fit the 255-byte limit of a file name. */
 const TITLE_MAX_CHARACTER_COUNT = 36;
-const NAME_MAX_CHARACTER_COUNT = 18;
+const NAME_MAX_CHARACTER_COUNT = 16;
 /** Path separators, characters that Windows or FAT reserve, and control or direction codes. */
 const UNSAFE_CHARACTERS = /[/\\:*?"<>|\p{Cc}\u202A-\u202E\u2066-\u2069]/gu;
 

@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+import { formatRent } from '../../../functions/domain/rent.js';
+import { AppText } from '../../components/common/AppText.js';
+import { Icon } from '../../components/common/Icon.js';
+import { PressableArea } from '../../components/common/PressableArea.js';
+import { StoredImage } from '../../components/media/StoredImage.js';
+import { ReportFigures } from '../../components/reports/ReportFigures.js';
+import { colors, opacities, radii, spacing } from '../../theme/index.js';
+import { formatDay } from '../../utils/dates.js';
+
+const THUMBNAIL_SIZE = 76;
+
+function SelectionMark({ isSelected }) {
+  if (isSelected) return <Icon name="check-circle" size={26} color={colors.primary} />;
+  return <Icon name="checkbox-blank-circle-outline" size={26} color={colors.inputBorder} />;
+}
+
+/** A tenant's report as a button, or as a checkbox when `selection` is given. */
+export function ReportRow({ report, selection, onPress }) {
+  const { property } = report;
+  const controlProps = selection
+    ? {
+        role: 'checkbox',
+        'aria-checked': selection.isSelected,
+        disabled: selection.isDisabled,
+        onPress: selection.toggle,
+      }
+    : { onPress };
+
+  return (
+    <PressableArea
+      {...controlProps}
+      style={[
+        styles.row,
+        selection?.isSelected && styles.selected,
+        selection?.isDisabled && styles.disabled,
+      ]}
+    >
+      <StoredImage storageKey={property.coverKey} style={styles.thumbnail} />
+      <View style={styles.text}>
+        <AppText weight="semibold" color={colors.heading} numberOfLines={2}>
+          {property.title}
+        </AppText>
+        <AppText variant="label" color={colors.secondary}>
+          {formatRent(property)} · {formatDay(report.viewedAt)}
+        </AppText>
+        <ReportFigures report={report} />
+      </View>
+      {selection ? (
+        <SelectionMark isSelected={selection.isSelected} />
+      ) : (
+        <Icon name="chevron-right" size={22} />
+      )}
+    </PressableArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.tint },
+  disabled: { opacity: opacities.disabled },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.control },
+  text: { flex: 1 },
+});

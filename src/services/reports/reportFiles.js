@@ -1,0 +1,33 @@
+import { createReportFileName } from '../../utils/reports/fileNames.js';
+
+export function createReportFileService({ adapters, documentCache, storage, userId }) {
+  function getFileName(report) {
+    return createReportFileName(report, { isHost: report.hostId === userId });
+  }
+
+  return {
+    /**
+     * Resolves to `{ uri, pdfKey }` of the report's PDF on this device. When the current PDF cannot
+     * be downloaded, such as offline, that is the last one opened here.
+     */
+    async openPdf({ id, pdfKey }) {
+      const entryKey = `openedReport:${id}`;
+      const openedKey = await storage.get(entryKey);
+      try {
+        const uri = await documentCache.getFileUri(pdfKey);
+        await storage.set(entryKey, pdfKey);
+        return { uri, pdfKey };
+      } catch (error) {
+        if (openedKey === null) throw error;
+        return { uri: await documentCache.getFileUri(openedKey), pdfKey: openedKey };
+      }
+    },
+
+    sharePdf: (report, uri) => adapters.sharePdf({ uri, fileName: getFileName(report) }),
+
+    /** Asks where to save. Rejects with `save-cancelled` or `save-refused`. */
+    savePdf: (report, uri) => adapters.savePdf({ uri, fileName: getFileName(report) }),
+
+    clearDeviceData: () => adapters.clearSharedPdfs(),
+  };
+}

@@ -1,0 +1,128 @@
+import { expect, test } from '@jest/globals';
+import { MEGABYTE } from '../../functions/domain/media.js';
+import { getPropertyPrefix } from '../../functions/domain/storageKeys.js';
+import { DELETED_PERSON_SUMMARY } from '../../functions/domain/users.js';
+import { removeStoredFiles } from '../../functions/src/media/storedFiles.js';
+import { loadReportImages } from '../../functions/src/reports/loadReportImages.js';
+import { runReport } from '../../functions/src/reports/runReport.js';
+import { finishViewing } from '../../functions/src/viewings/endViewing.js';
+import { createImageBytes, storeFile } from '../fixtures/media.js';
+import {
+  createAnswer,
+  createComment,
+  createFeedback,
+  createScreenshot,
+} from '../fixtures/notes.js';
+import { buildReportContent } from '../fixtures/reportContent.js';
+import { createLiveViewing, getReport, readReportPdf } from '../fixtures/reports.js';
+import { createTestContext } from '../support/context.js';
+import { createTestUser } from '../support/users.js';
+
+const context = createTestContext({ isIsolated: true });
+
+async function addNotes({ viewing, property }, { userId }, text) {
+  const viewingId = viewing.id;
+  const tenantFields = { viewingId, tenantId: userId };
+  const screenshot = await createScreenshot(context, { viewingId, authorId: userId });
+  await Promise.all([
+    storeFile(context, screenshot),
+    createComment(context, { viewingId, authorId: userId, text }),
+    createAnswer(context, { ...tenantFields, questionId: 'storage', value: 'yes' }),
+    createFeedback(context, { ...tenantFields, propertyId: property.id, note: text }),
+  ]);
+}
+
+async function generateReport({ viewing, reportId }) {
+  await finishViewing(context, viewing.id);
+  await runReport(context, reportId);
+}
+
+test("summarises the tenant's notes on the report", async () => {
+  const fixture = await createLiveViewing(context);
+  await addNotes(fixture, fixture.tenant, 'Damp wall');
+
+  await generateReport(fixture);
+
+  expect((await getReport(context, fixture.reportId)).summaryJson).toMatchObject({
+    rating: 4,
+    avgRating: 4,
+    positives: 0,
+    concerns: 1,
+    screenshotCount: 1,
+    answers: [{ text: 'Is there enough storage for you?', type: 'yesno', value: 'yes' }],
+  });
+});
+
+test('prints nothing of another tenant', async () => {
+  const otherTenant = await createTestUser(context, {
+    role: 'tenant',
+    displayName: 'Rival Renter',
+  });
+  const fixture = await createLiveViewing(context, { otherTenants: [otherTenant] });
+  await addNotes(fixture, otherTenant, 'Rival remark');
+
+  await generateReport(fixture);
+
+  const { text } = await readReportPdf(context, fixture.reportId);
+  expect(text).not.toContain('Rival');
+  expect(text).toMatch(/Not rated.*No screenshots.*Not answered/);
+});
+
+test("averages the tenant's ratings of this property only", async () => {
+  const fixture = await createLiveViewing(context);
+  const fields = { tenantId: fixture.tenant.userId, propertyId: fixture.property.id };
+  await createFeedback(context, { ...fields, viewingId: 'first', rating: 4 });
+  await createFeedback(context, { ...fields, viewingId: 'second', rating: 5 });
+  await createFeedback(context, { ...fields, viewingId: fixture.viewing.id, rating: 4 });
+  await createFeedback(context, { ...fields, viewingId: 'loft', propertyId: 'loft', rating: 1 });
+
+  await generateReport(fixture);
+
+  const { text } = await readReportPdf(context, fixture.reportId);
+  expect(text).toContain('4/5 Average 4.3 from 3 viewings');
+});
+
+test('prints the rent and photos of the viewing after the listing has changed', async () => {
+  const photos = [{ bytes: await createImageBytes({ width: 333, height: 222 }) }];
+  const fixture = await createLiveViewing(context, {
+    propertyFields: { rentAmount: 1850, photos },
+  });
+  const { id: propertyId, ownerId } = fixture.property;
+  await finishViewing(context, fixture.viewing.id);
+  await context.firestore.doc(`properties/${propertyId}`).update({ rentAmount: 2400 });
+  await removeStoredFiles(context, getPropertyPrefix({ ownerId, propertyId }));
+
+  await runReport(context, fixture.reportId);
+
+  const { text, images } = await readReportPdf(context, fixture.reportId);
+  expect(text).toContain('£1,850 / month');
+  expect(images).toEqual([{ width: 333, height: 222 }]);
+});
+
+test('omits a deleted landlord even while their documents and files remain', async () => {
+  const fixture = await createLiveViewing(context);
+  await addNotes(fixture, fixture.host, 'Landlord remark');
+  await finishViewing(context, fixture.viewing.id);
+  await context.firestore
+    .doc(`reports/${fixture.reportId}`)
+    .update({ host: DELETED_PERSON_SUMMARY });
+
+  await runReport(context, fixture.reportId);
+
+  const { text, images } = await readReportPdf(context, fixture.reportId);
+  expect(text).toContain('Landlord Deleted user');
+  expect(text).not.toMatch(/Imogen|Landlord remark/);
+  expect(images).toEqual([]);
+});
+
+test('switches to thumbnails once the full-size images exceed their budget', async () => {
+  const screenshots = Array.from({ length: 10 }, (_, index) => ({ storageKey: `capture${index}` }));
+  const objectStore = {
+    get: async (key) => Buffer.alloc(key.endsWith('thumbnail') ? 1 : MEGABYTE),
+  };
+
+  const imageBytes = await loadReportImages({ objectStore }, buildReportContent({ screenshots }));
+
+  expect(imageBytes.get('capture0').length).toBe(MEGABYTE);
+  expect(imageBytes.get('capture9').length).toBe(1);
+});

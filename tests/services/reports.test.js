@@ -1,0 +1,52 @@
+import { readFile } from 'node:fs/promises';
+import { expect, test } from '@jest/globals';
+import { requestReportRegeneration } from '../../functions/src/reports/queueReports.js';
+import { readPdf } from '../fixtures/pdf.js';
+import { createLiveViewing, endViewingAndWait, waitForReadyReport } from '../fixtures/reports.js';
+import { createTestContext } from '../support/context.js';
+import { startTestDevice } from '../support/devices.js';
+import { createTestUser } from '../support/users.js';
+import { waitForQueryData } from '../support/waitUntil.js';
+
+const context = createTestContext();
+
+async function createReadyReport(options) {
+  const fixture = await createLiveViewing(context, options);
+  return { ...fixture, report: await endViewingAndWait(context, fixture) };
+}
+
+async function readDeviceFile({ uri }) {
+  return readPdf(await readFile(new URL(uri)));
+}
+
+test("opens a tenant's report from the host's list", async () => {
+  const { host, viewing } = await createReadyReport();
+  const { reports, reportFiles } = (await startTestDevice(host)).services;
+
+  const [report] = await waitForQueryData(reports.observeViewingReports(viewing.id));
+
+  const { text } = await readDeviceFile(await reportFiles.openPdf(report));
+  expect(text).toContain('Viewed by Anya Brandt');
+});
+
+test('denies the PDF to another tenant of the viewing', async () => {
+  const otherTenant = await createTestUser(context, { role: 'tenant' });
+  const { report } = await createReadyReport({ otherTenants: [otherTenant] });
+  const { reportFiles } = (await startTestDevice(otherTenant)).services;
+
+  await expect(reportFiles.openPdf(report)).rejects.toMatchObject({ code: 'permission-denied' });
+});
+
+test('opens the last opened PDF after an offline restart, although a newer one exists', async () => {
+  const { tenant, report } = await createReadyReport();
+  const device = await startTestDevice(tenant);
+  await device.services.reportFiles.openPdf(report);
+  await requestReportRegeneration(context, report.id);
+  const newerReport = await waitForReadyReport(context, report.id, report.pdfKey);
+
+  await device.restart({ isOnline: false });
+
+  const file = await device.services.reportFiles.openPdf(newerReport);
+  expect(file.pdfKey).toBe(report.pdfKey);
+  expect((await readDeviceFile(file)).text).toContain('Viewed by Anya Brandt');
+});
