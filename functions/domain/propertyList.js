@@ -1,5 +1,6 @@
 import { hasUnsavedWork, listItems } from './propertyDrafts.js';
 import { parseRentAmount } from './rent.js';
+import { searchItems } from './search.js';
 
 export const PROPERTY_FILTERS = ['all', 'active', 'draft', 'archived'];
 
@@ -41,21 +42,12 @@ export function createPropertyEntries({ properties, drafts, upcomingViewings }) 
   return [...deviceEntries, ...storedEntries];
 }
 
-function normalizeText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
-}
-
-/** Keeps entries whose title or address contains every word, ignoring case and accents. */
 export function searchEntries(entries, searchText) {
-  const words = normalizeText(searchText).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return entries;
-  return entries.filter(({ property }) => {
-    const text = normalizeText(`${property.title} ${property.addressText}`);
-    return words.every((word) => text.includes(word));
-  });
+  return searchItems(
+    entries,
+    searchText,
+    ({ property }) => `${property.title} ${property.addressText}`,
+  );
 }
 
 export function filterEntries(entries, filter) {

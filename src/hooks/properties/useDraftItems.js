@@ -1,7 +1,7 @@
 import {
-  getFreeSlotCount,
   insertItem,
   listItems,
+  MAX_COUNT_BY_KIND,
   updateItem,
 } from '../../../functions/domain/propertyDrafts.js';
 import { showErrorToast, showToast } from '../../utils/toast.js';
@@ -10,10 +10,9 @@ import { useServices } from '../useServices.js';
 const REMOVAL_MESSAGES = { photo: 'Photo removed', floorplan: 'Floorplan removed' };
 
 /** The draft's photos or floorplans, by `kind`, and the editor's operations on them. */
-export function useDraftItems(draft, kind) {
-  const { propertyId } = draft;
+export function useDraftItems({ propertyId, items: draftItems }, kind) {
   const { propertyDrafts, adapters } = useServices();
-  const items = listItems(draft, kind);
+  const items = listItems({ items: draftItems }, kind);
 
   function moveItem(item, index) {
     propertyDrafts.updateDraft(propertyId, (current) => insertItem(current, item, index));
@@ -21,7 +20,7 @@ export function useDraftItems(draft, kind) {
 
   return {
     items,
-    isFull: getFreeSlotCount(draft, kind) === 0,
+    isFull: items.length === MAX_COUNT_BY_KIND[kind],
     moveItem,
     playHaptic: adapters.playHaptic,
     openSystemSettings: adapters.openSystemSettings,

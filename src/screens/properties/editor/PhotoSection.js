@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { NestedReorderableList } from 'react-native-reorderable-list';
@@ -25,9 +25,16 @@ function createDragGesture() {
     .activateAfterLongPress(DRAG_DELAY_MS + 20);
 }
 
-export function PhotoSection({ draft, importState, error }) {
-  const editor = useDraftItems(draft, 'photo');
-  const crop = usePhotoCrop(draft.propertyId);
+/** Memoised, because the editor renders on every keystroke and the list has up to 20 rows. */
+export const PhotoSection = memo(function PhotoSection({
+  propertyId,
+  items,
+  isSaving,
+  importState,
+  error,
+}) {
+  const editor = useDraftItems({ propertyId, items }, 'photo');
+  const crop = usePhotoCrop(propertyId);
   const menu = useItemSheet();
   const roomSheet = useItemSheet();
   const [dragGesture] = useState(createDragGesture);
@@ -47,7 +54,7 @@ export function PhotoSection({ draft, importState, error }) {
     },
     ...listMoveActions(editor, menu),
     // A pending save could commit, and close the editor, in the middle of the crop.
-    !draft.save && {
+    !isSaving && {
       label: 'Crop or rotate',
       icon: 'crop',
       onPress: () => crop.openCrop(menu.item),
@@ -112,7 +119,7 @@ export function PhotoSection({ draft, importState, error }) {
       <CropModal localFile={crop.sourceFile} onCancel={crop.closeCrop} onDone={crop.applyCrop} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cover: { aspectRatio: 2.2 },

@@ -50,7 +50,13 @@ export function PropertyEditor({ initialDraft }) {
     >
       <View ref={contentRef} collapsable={false} style={styles.sections}>
         <View ref={registerField('photos')}>
-          <PhotoSection draft={draft} importState={importState} error={form.photoError} />
+          <PhotoSection
+            propertyId={draft.propertyId}
+            items={draft.items}
+            isSaving={draft.save !== null}
+            importState={importState}
+            error={form.photoError}
+          />
         </View>
         <FloorplanSection draft={draft} importState={importState} />
         <DetailFields

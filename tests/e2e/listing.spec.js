@@ -1,0 +1,185 @@
+import { listRecords } from '../../functions/src/core/documents.js';
+import { createPdfBytes } from '../fixtures/media.js';
+import { createActiveProperty } from '../fixtures/properties.js';
+import { createPhotoFiles, readListing } from '../fixtures/propertyEditor.js';
+import { createEditorPage } from '../fixtures/propertyEditorPage.js';
+import { expect, test } from '../support/browser/test.js';
+import { createTestUser } from '../support/users.js';
+
+const UPLOAD_URL = /uploadMedia/;
+const TITLE = 'Mews house with courtyard';
+
+async function openLandlordPhone({ server, openPhone }, propertyOptions) {
+  const landlord = await createTestUser(server);
+  const ownerId = landlord.userId;
+  const property =
+    propertyOptions && (await createActiveProperty(server, { ownerId, ...propertyOptions }));
+  const phone = await openPhone(landlord);
+  const listProperties = () =>
+    listRecords(server.firestore.collection('properties').where('ownerId', '==', ownerId));
+  const { page } = phone;
+  return { phone, page, editor: createEditorPage(page), ownerId, property, listProperties };
+}
+
+async function fillNewProperty(editor, photoCount) {
+  await editor.open();
+  await editor.addPhotos(await createPhotoFiles(photoCount));
+  await editor.getButton(`Options for photo ${photoCount}`).waitFor();
+  await editor.fillDetails();
+}
+
+const getCard = (page) => page.getByRole('button', { name: new RegExp(TITLE) });
+
+test(
+  'a new landlord publishes a property with two photos and a floorplan PDF',
+  { tag: '@acceptance-1' },
+  async ({ server, openPhone }) => {
+    const { page, editor, listProperties } = await openLandlordPhone({ server, openPhone });
+    await expect(page.getByText('Add your first property')).toBeVisible();
+    await fillNewProperty(editor, 2);
+    const bytes = await createPdfBytes({ pageCount: 2 });
+    await editor.addFloorplanPdf({ name: 'Plan été #2.PDF', bytes });
+
+    await editor.getButton('Save as active').dblclick();
+
+    await expect(editor.getButton('Schedule viewing')).toBeVisible();
+    expect(await listProperties()).toMatchObject([
+      { status: 'active', rentAmount: 1850, photoCount: 2 },
+    ]);
+    await editor.getButton('Open photo 1 of 2').click();
+    await expect(page.getByRole('heading', { name: 'Photos' })).toBeVisible();
+    await expect(page.getByText('1 of 2').filter({ visible: true })).toBeVisible();
+    await editor.getButton('Close').click();
+    await page.getByRole('button', { name: 'Plan été #2.PDF' }).click();
+    await expect(page.getByText('Page 1 of 2')).toBeVisible();
+  },
+);
+
+test(
+  'Save as active is blocked without a photo',
+  { tag: '@acceptance-2' },
+  async ({ server, openPhone }) => {
+    const { page, editor, listProperties } = await openLandlordPhone({ server, openPhone });
+    await editor.open();
+    await editor.fillDetails();
+    await editor.getField('Description').fill('Sunny');
+
+    await editor.getButton('Save as active').click();
+
+    await expect(page.getByText('Add at least one photo')).toBeInViewport();
+    expect(await listProperties()).toEqual([]);
+  },
+);
+
+test('a failed Save scrolls to the invalid field', async ({ server, openPhone }) => {
+  const { page, editor } = await openLandlordPhone({ server, openPhone });
+  await fillNewProperty(editor, 6);
+  await editor.getField('Rent').fill('12.34.56');
+  await page.getByText('Cover photo').scrollIntoViewIfNeeded();
+
+  await editor.getButton('Save as active').click();
+
+  await expect(page.getByText('Check the digits and separators')).toBeInViewport();
+});
+
+test('typed values and photos return after the app is killed', async ({ server, openPhone }) => {
+  const { phone, page, editor } = await openLandlordPhone({ server, openPhone });
+  await fillNewProperty(editor, 2);
+
+  await phone.restart();
+  await editor.open();
+  await page.getByRole('button', { name: 'Continue where you left off' }).click();
+
+  await expect(editor.getField('Title')).toHaveValue(TITLE);
+  await expect(editor.getField('Rent')).toHaveValue('1,850');
+  await expect(page.getByText('2 of 20')).toBeVisible();
+});
+
+test('a save continues outside the editor and after a restart', async ({ server, openPhone }) => {
+  const { phone, page, editor, listProperties } = await openLandlordPhone({ server, openPhone });
+  await page.route(UPLOAD_URL, () => {}, { times: 2 });
+  await fillNewProperty(editor, 2);
+  await editor.getButton('Save as active').click();
+  await expect(editor.getButton('Cancel upload of photo 2')).toBeVisible();
+  await editor.getButton('Close').click();
+  await expect(editor.getButton('0 of 2 uploaded')).toBeVisible();
+
+  await phone.restart();
+
+  await expect(getCard(page)).toContainText('Active');
+  expect(await listProperties()).toMatchObject([{ status: 'active', photoCount: 2 }]);
+});
+
+test('a failed upload is retried', async ({ server, openPhone, allowFailedRequests }) => {
+  allowFailedRequests(/uploadMedia/);
+  const { page, editor } = await openLandlordPhone({ server, openPhone });
+  await page.route(UPLOAD_URL, (route) => route.fulfill({ status: 500 }), { times: 1 });
+  await fillNewProperty(editor, 2);
+  await editor.getButton('Save as active').click();
+  await expect(page.getByText('Upload failed', { exact: true })).toBeVisible();
+
+  await page.getByRole('button', { name: /^Retry photo/ }).click();
+
+  await expect(editor.getButton('Open photo 1 of 2')).toBeVisible();
+});
+
+test('a save made offline is published on reconnection', async ({ server, openPhone }) => {
+  const { phone, page, editor } = await openLandlordPhone({ server, openPhone });
+  await fillNewProperty(editor, 1);
+  await phone.setOnline(false);
+  await editor.getButton('Save as active').click();
+  await editor.getButton('Done').click();
+  await phone.restart();
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await expect(editor.getButton('Saves when you’re online')).toBeVisible();
+
+  await phone.setOnline(true);
+
+  await expect(getCard(page)).toContainText('Active');
+});
+
+test('a dragged and cropped photo becomes the cover', async ({ server, openPhone }) => {
+  const { page, editor, ownerId, property } = await openLandlordPhone({ server, openPhone }, {});
+  const getListing = () => readListing(server, { ownerId, propertyId: property.id });
+  await getCard(page).click();
+  await editor.getButton('Edit').click();
+
+  const handle = page.getByTestId('photo-drag-handle-2');
+  await handle.hover();
+  const { x, y, height } = await handle.boundingBox();
+  await page.mouse.down();
+  await expect(async () => {
+    await page.mouse.move(x + 20, y + height / 2 + 2);
+    expect((await handle.boundingBox()).y).not.toBe(y);
+  }).toPass();
+  await page.mouse.move(x + 20, y - height * 0.7, { steps: 10 });
+  await page.mouse.up();
+  await expect(editor.getButton('Room of photo 1: Kitchen')).toBeVisible();
+  await editor.choosePhotoAction(1, 'Crop or rotate');
+  await page.getByRole('radio', { name: 'Square' }).click();
+  await editor.getButton('Done').click();
+  await expect(page.getByText('Ready to upload')).toBeVisible();
+  await editor.getButton('Save changes').click();
+
+  await expect(editor.getButton('Schedule viewing')).toBeVisible();
+  const { photos } = await getListing();
+  const upload = await server.firestore.doc(`uploads/${photos[0].id}`).get();
+  expect(photos.map((photo) => photo.roomTag)).toEqual(['kitchen', 'livingRoom']);
+  expect(upload.data()).toMatchObject({ width: 480, height: 480 });
+});
+
+test('a property is archived, relisted and deleted', async ({ server, openPhone }) => {
+  const { page, editor, listProperties } = await openLandlordPhone({ server, openPhone }, {});
+  await getCard(page).click();
+
+  await editor.getButton('More actions').click();
+  await page.getByRole('button', { name: /^Archive/ }).click();
+  await editor.getButton('Relist').click();
+  await expect(editor.getButton('Schedule viewing')).toBeVisible();
+  await editor.getButton('More actions').click();
+  await page.getByRole('button', { name: /^Delete/ }).click();
+  await editor.getButton('Delete property').click();
+
+  await expect(page.getByText('Add your first property')).toBeVisible();
+  expect(await listProperties()).toEqual([]);
+});
