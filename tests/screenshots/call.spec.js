@@ -1,0 +1,163 @@
+import { getSamplePhoto } from '../../dev/seed/artwork/sampleMedia.js';
+import { DAY_MS, MINUTE_MS } from '../../functions/domain/time.js';
+import { createCallSession } from '../../functions/src/call/sessions.js';
+import { createCallViewing } from '../fixtures/call.js';
+import { createComment } from '../fixtures/notes.js';
+import { createActiveProperty } from '../fixtures/properties.js';
+import {
+  failDevices,
+  getJoinButton,
+  joinCall,
+  openLobby,
+  removeCamera,
+  waitForVideo,
+} from '../support/browser/calls.js';
+import { captureScreen } from '../support/browser/captureScreen.js';
+import { createMediaProxy } from '../support/browser/mediaProxy.js';
+import { expect, test } from '../support/browser/test.js';
+import { callHandler } from '../support/handlers.js';
+
+const LONGEST_TITLE =
+  'Exceptionally bright three-bedroom maisonette with a roof terrace and river view';
+const LONGEST_NAME = 'Wolfeschlegelsteinhausen Bergerdorff-Featherstonehaugh Smyth';
+const WITHOUT_CAMERA = { preparePage: removeCamera };
+const WITHOUT_PERMISSIONS = {
+  preparePage: (page) =>
+    failDevices(page, { kinds: ['audio', 'video'], errorName: 'NotAllowedError' }),
+};
+
+function createMewsViewing(server, { title = 'Mews house with courtyard', ...options } = {}) {
+  async function createProperty(ownerId) {
+    const roomTag = 'kitchen';
+    const photos = [{ roomTag, bytes: await getSamplePhoto({ home: 'mews', roomTag }) }];
+    return createActiveProperty(server, { ownerId, title, photos });
+  }
+  return createCallViewing(server, { createProperty, ...options });
+}
+
+function getSchedule(leadMs) {
+  return { status: 'scheduled', startsAt: Date.now() + leadMs };
+}
+
+function pressButton({ page }, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function captureWithText({ page }, text, name) {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureScreen(page, `call-${name}`);
+}
+
+test('lobby of a tenant', async ({ server, openPhone, allowFailedRequests }) => {
+  allowFailedRequests(/getVideoToken/);
+  const { host, tenants, viewing } = await createMewsViewing(server, getSchedule(5 * MINUTE_MS));
+  const tenant = await openPhone(tenants[0], WITHOUT_CAMERA);
+  await openLobby(tenant);
+  await captureWithText(tenant, 'Microphone on', 'lobby-tenant');
+  await pressButton(tenant, 'Turn camera on');
+  await captureWithText(tenant, 'Only you can see this', 'lobby-tenant-camera');
+  await pressButton(tenant, 'Mute');
+  await tenant.setOnline(false);
+  await captureWithText(tenant, 'Live video needs a connection.', 'lobby-offline');
+  await tenant.setOnline(true);
+  await getJoinButton(tenant.page).click();
+  await captureWithText(tenant, 'Waiting for the landlord', 'lobby-waiting');
+  await callHandler(server, host, 'cancelViewing', { viewingId: viewing.id });
+  await captureWithText(tenant, 'This viewing was cancelled', 'lobby-cancelled');
+});
+
+test('lobby before it opens, with the longest text', async ({ server, openPhone }) => {
+  const { tenants } = await createMewsViewing(server, {
+    ...getSchedule(DAY_MS),
+    title: LONGEST_TITLE,
+    hostName: LONGEST_NAME,
+  });
+  const tenant = await openPhone(tenants[0], WITHOUT_CAMERA);
+  await openLobby(tenant);
+  await captureWithText(tenant, 'Joining opens at', 'lobby-early-longest');
+});
+
+test('denied permissions', async ({ server, openPhone }) => {
+  const call = await createMewsViewing(server, { title: LONGEST_TITLE, hostName: LONGEST_NAME });
+  const host = await openPhone(call.host, WITHOUT_PERMISSIONS);
+  await openLobby(host);
+  await captureWithText(host, 'Allow your camera and microphone', 'lobby-host-denied');
+  const tenant = await openPhone(call.tenants[0], WITHOUT_PERMISSIONS);
+  await openLobby(tenant);
+  await captureWithText(tenant, 'Allow your microphone', 'lobby-tenant-denied');
+  await getJoinButton(tenant.page).click();
+  await captureWithText(tenant, 'has stepped away', 'live-host-absent-longest');
+  await pressButton(tenant, 'Unmute');
+  await captureWithText(tenant, 'Allow your microphone', 'live-permission');
+});
+
+test('a viewing from Start to End', async ({ server, openPhone }) => {
+  const call = await createMewsViewing(server, { ...getSchedule(5 * MINUTE_MS), tenantCount: 2 });
+  const [host, tenant, secondTenant] = await Promise.all(
+    [call.host, ...call.tenants].map((user) => openPhone(user, WITHOUT_CAMERA)),
+  );
+  await openLobby(host);
+  await captureWithText(host, 'Only you can see this', 'lobby-host');
+  await getJoinButton(host.page).click();
+  await captureWithText(host, 'Waiting for tenants to join', 'live-host-alone');
+
+  await Promise.all([joinCall(tenant), joinCall(secondTenant)]);
+  await pressButton(secondTenant, 'Mute');
+  await pressButton(tenant, 'Turn camera on');
+  await host.page.getByRole('radio', { name: 'Living room' }).click();
+  await host.page.getByRole('radio', { name: 'Kitchen' }).click();
+  await waitForVideo(tenant.page, 'Imogen’s camera');
+  const viewingId = call.viewing.id;
+  await createComment(server, { viewingId, authorId: tenant.user.userId });
+  const reply = { sentiment: 'neutral', text: 'It’s being replaced this month' };
+  await createComment(server, { viewingId, authorId: host.user.userId, ...reply });
+  await captureWithText(tenant, reply.text, 'live-tenant');
+  await captureWithText(host, reply.text, 'live-host');
+  await secondTenant.close();
+  await pressButton(tenant, 'Comment');
+  await captureWithText(tenant, 'Questions', 'live-tenant-panel');
+  await pressButton(host, 'Comment');
+  await captureWithText(host, 'Captures', 'live-host-panel');
+  await pressButton(host, 'Close panel');
+
+  await pressButton(host, 'Turn camera off');
+  await captureWithText(host, 'Your camera is off', 'live-host-camera-off');
+  await captureWithText(tenant, 'Imogen’s camera is off', 'live-tenant-panel-no-video');
+  await pressButton(host, 'Leave');
+  await captureWithText(host, 'Leave without ending?', 'live-host-leave');
+  await pressButton(host, 'Stay');
+  await pressButton(host, 'End');
+  await captureWithText(host, 'End the viewing for everyone?', 'live-host-end');
+});
+
+test('interruptions', async ({ server, openPhone }) => {
+  const call = await createMewsViewing(server);
+  const session = { viewingId: call.viewing.id, userId: call.tenants[0].userId };
+  const proxy = createMediaProxy();
+  const preparePage = (page) => Promise.all([removeCamera(page), proxy.preparePage(page)]);
+  const [host, tenant] = await Promise.all(
+    [call.host, ...call.tenants].map((user) => openPhone(user, { preparePage })),
+  );
+  proxy.setCut(true);
+  await Promise.all([joinCall(host), joinCall(tenant)]);
+  await captureWithText(tenant, 'Connecting to Imogen…', 'live-connecting');
+  proxy.setCut(false);
+  await waitForVideo(tenant.page, 'Imogen’s camera');
+
+  proxy.setCut(true);
+  await host.setOnline(false);
+  await captureWithText(host, 'Reconnecting…', 'live-host-reconnecting');
+  await captureWithText(tenant, 'Imogen’s connection dropped', 'live-host-dropped');
+  await tenant.setOnline(false);
+  await captureWithText(tenant, 'Reconnecting…', 'live-tenant-reconnecting');
+  await tenant.setOnline(true);
+  await expect(host.page.getByRole('heading', { name: 'Lobby' })).toBeVisible();
+  await host.setOnline(true);
+  await captureWithText(host, 'Your connection dropped', 'lobby-rejoin');
+  await host.close();
+
+  await createCallSession(server, session);
+  await captureWithText(tenant, 'You joined on another device', 'live-replaced');
+  await callHandler(server, call.host, 'revokeInvite', { inviteId: call.viewing.invites[0].id });
+  await captureWithText(tenant, 'You’re no longer in this viewing', 'live-revoked');
+});
