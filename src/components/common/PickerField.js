@@ -16,6 +16,7 @@ function OptionPicker({ label, options, value, onChange, style }) {
       prompt={label}
       selectedValue={value}
       onValueChange={(_, index) => onChange(options[index].value)}
+      dropdownIconColor={colors.transparent}
       itemStyle={styles.wheelItem}
       style={style}
     >
@@ -117,7 +118,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.small,
     backgroundColor: colors.tint,
   },
-  transparentOverlay: { position: 'absolute', inset: 0, opacity: 0.01, overflow: 'hidden' },
-  overlayPicker: { flex: 1 },
+  transparentOverlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  // Transparent colours, not zero opacity: TalkBack skips a view without opacity.
+  overlayPicker: {
+    flex: 1,
+    borderWidth: 0,
+    color: colors.transparent,
+    backgroundColor: colors.transparent,
+  },
   wheelItem: { color: colors.heading },
 });

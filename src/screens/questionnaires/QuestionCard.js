@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
+import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import { QUESTION_TYPE_LABELS } from '../../../functions/domain/questionnaires.js';
 import { AppText } from '../../components/common/AppText.js';
 import { Badge } from '../../components/common/Badge.js';
@@ -18,9 +18,10 @@ const TYPE_ICONS = {
 
 export function QuestionCard({ question, number, onEdit, onOpenActions }) {
   const startDrag = useReorderableDrag();
+  const isDragging = useIsActive();
 
   return (
-    <Card isPadded={false} style={styles.card}>
+    <Card isPadded={false} style={[styles.card, isDragging && styles.dragging]}>
       <Pressable
         testID={`question-drag-handle-${number}`}
         accessible={false}
@@ -45,6 +46,7 @@ export function QuestionCard({ question, number, onEdit, onOpenActions }) {
             icon={TYPE_ICONS[question.type]}
             label={QUESTION_TYPE_LABELS[question.type]}
           />
+          {isDragging && <Badge label="Moving" icon="swap-vertical" />}
         </View>
       </PressableArea>
       <IconButton
@@ -64,6 +66,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     paddingRight: spacing.xs,
   },
+  dragging: { borderColor: colors.primary },
   handle: {
     alignSelf: 'stretch',
     alignItems: 'center',
@@ -71,5 +74,5 @@ const styles = StyleSheet.create({
     width: sizes.touchTarget,
   },
   summary: { flex: 1, gap: 6, paddingVertical: spacing.md },
-  badgeRow: { flexDirection: 'row' },
+  badgeRow: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -103,6 +103,7 @@ export function QuestionList({ propertyId, editor }) {
         data={questions}
         keyExtractor={(question) => question.id}
         onReorder={moveQuestion}
+        shouldUpdateActiveItem
         renderItem={({ item, index }) => (
           <QuestionCard
             question={item}
