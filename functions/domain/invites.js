@@ -45,9 +45,7 @@ export function parseInviteLink(url, linkOrigin) {
 }
 
 function extractAddresses(entry) {
-  const bracketedAddresses = [...entry.matchAll(/<([^<>]*)>/g)].map((match) => match[1]);
-  const words = entry.replace(/<[^<>]*>/g, ' ').split(/\s+/);
-  const addresses = [...bracketedAddresses, ...words.filter((word) => word.includes('@'))];
+  const addresses = entry.split(/[\s<>]+/).filter((word) => word.includes('@'));
   return addresses.length > 0 ? addresses : [entry];
 }
 

@@ -1,8 +1,8 @@
-import { getInviteAvailability } from '../../functions/domain/invites.js';
+import { getDisplayedAvailability } from './viewingTimes.js';
 
 /** Sorts a tenant's invites into the sections of their tab, dropping those that have closed. */
 export function groupOpenInvites(invites, now) {
-  const openInvites = invites.filter((invite) => getInviteAvailability(invite, now) === 'open');
+  const openInvites = invites.filter((invite) => getDisplayedAvailability(invite, now) === 'open');
   const listByStatus = (status) => openInvites.filter((invite) => invite.status === status);
   const [next, ...upcoming] = listByStatus('accepted');
 

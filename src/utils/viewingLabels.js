@@ -52,5 +52,5 @@ export function formatPastInviteResult({ status, viewingStatus }, reportStatus) 
 /** The label of the host's button that leads to the lobby. */
 export function getHostJoinLabel(viewing, now) {
   if (viewing.status === 'live') return 'Rejoin viewing';
-  return getJoinWindow(viewing, now) === 'open' ? 'Start viewing' : 'Open lobby';
+  return getJoinWindow(viewing, now) === 'early' ? 'Open lobby' : 'Start viewing';
 }

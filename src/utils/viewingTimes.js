@@ -3,6 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { set } from 'date-fns/set';
 import { startOfHour } from 'date-fns/startOfHour';
+import { getInviteAvailability } from '../../functions/domain/invites.js';
 import { HOUR_MS, MINUTE_MS } from '../../functions/domain/time.js';
 import {
   formatTimeZone,
@@ -12,8 +13,22 @@ import {
 import { getJoinWindow, getLobbyOpensAt } from '../../functions/domain/viewings.js';
 import { formatTime } from './dates.js';
 
+const CLOCK_TOLERANCE_MS = HOUR_MS;
 const HOURLY_COUNTDOWN_LIMIT_MS = 12 * HOUR_MS;
 const DEFAULT_START_HOURS = { earliest: 9, latest: 19 };
+
+/**
+ * The server closes a viewing by its status. A device clock may run fast, so it decides only when
+ * the status is long overdue, as in an old cache.
+ */
+export function isViewingOpen(viewing, now) {
+  return getJoinWindow(viewing, now - CLOCK_TOLERANCE_MS) !== 'closed';
+}
+
+/** The invite's availability, with the clock tolerance of `isViewingOpen`. */
+export function getDisplayedAvailability(invite, now) {
+  return getInviteAvailability(invite, now - CLOCK_TOLERANCE_MS);
+}
 
 /** `In 24 min`, `In 3 h 10 min`, `Tomorrow`, `In 4 days`, `Starting now` or `Live now`. */
 export function formatCountdown({ status, startsAt }, now) {

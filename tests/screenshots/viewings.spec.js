@@ -18,7 +18,7 @@ test('host tab and viewing detail', async ({ server, openPhone }) => {
   const openViewing = ({ invites }) => phone.openLink(getInviteLink(server, invites[0].id));
 
   await openViewingsTab(page);
-  await expect(page.getByText('Next viewing')).toBeVisible();
+  await expect(page.getByText('Next viewing', { exact: true })).toBeVisible();
   await captureScreen(page, 'viewings-host');
   await captureScreen(page, 'viewings-host-end', scrollTo(getButton(page, /Nobody joined/)));
   await getButton(page, 'See all').click();

@@ -9,7 +9,7 @@ const TABLE = 'role="presentation" cellpadding="0" cellspacing="0" border="0"';
 const WRAP_STYLE = 'overflow-wrap:anywhere;word-break:break-word';
 
 function renderHeader() {
-  return `<tr><td style="padding:16px 24px;background:${colors.navy};border-bottom:3px solid ${colors.gold};border-radius:20px 20px 0 0">
+  return `<tr><td style="padding:12px 16px;background:${colors.navy};border-bottom:3px solid ${colors.gold};border-radius:20px 20px 0 0">
 <table ${TABLE}><tr>
 <td><img src="cid:${LOGO_CONTENT_ID}" width="40" height="40" alt="" style="display:block"></td>
 <td style="padding-left:8px;font-size:20px;font-weight:600;color:${colors.onDark}">Porchlight</td>
@@ -17,11 +17,11 @@ function renderHeader() {
 }
 
 function renderParagraph(paragraph) {
-  return `<p style="margin:0 0 16px;font-size:16px;line-height:24px;color:${colors.body}">${escapeHtml(paragraph)}</p>`;
+  return `<p style="margin:12px 0 0;font-size:16px;line-height:24px;color:${colors.body}">${escapeHtml(paragraph)}</p>`;
 }
 
 function renderPhoto() {
-  return `<img src="cid:${PHOTO_CONTENT_ID}" width="470" alt="" style="display:block;width:100%;max-height:240px;object-fit:cover;margin:0 0 16px;border-radius:14px">`;
+  return `<img src="cid:${PHOTO_CONTENT_ID}" width="478" alt="" style="display:block;width:100%;max-height:240px;object-fit:cover;margin:20px 0 0;border-radius:14px">`;
 }
 
 function renderDetails(details) {
@@ -31,11 +31,11 @@ function renderDetails(details) {
 <td width="100%" style="padding:6px 0;font-size:15px;line-height:22px;font-weight:600;color:${colors.heading};${WRAP_STYLE}">${escapeHtml(value)}</td>
 </tr>`,
   );
-  return `<div style="margin:0 0 20px;padding:10px 16px;background:${colors.tint};border-radius:14px"><table ${TABLE} width="100%">${rows.join('')}</table></div>`;
+  return `<div style="margin:16px 0 0;padding:10px 16px;background:${colors.tint};border-radius:14px"><table ${TABLE} width="100%">${rows.join('')}</table></div>`;
 }
 
 function renderAction({ label, url }) {
-  return `<a href="${escapeHtml(url)}" style="display:block;padding:15px 24px;background:${colors.primary};border-radius:14px;font-size:16px;line-height:22px;font-weight:600;text-align:center;text-decoration:none;color:${colors.onDark}">${escapeHtml(label)}</a>`;
+  return `<a href="${escapeHtml(url)}" style="display:block;margin:16px 0 0;padding:15px 24px;background:${colors.primary};border-radius:14px;font-size:16px;line-height:22px;font-weight:600;text-align:center;text-decoration:none;color:${colors.onDark}">${escapeHtml(label)}</a>`;
 }
 
 /** Renders the HTML part. Every value in `mail` is escaped. */
@@ -46,12 +46,12 @@ export function renderMailHtml({ subject, heading, paragraphs, photo, details, a
 <body style="margin:0;padding:16px 12px;background:${colors.page};font-family:${BRAND_FONT_FAMILY}">
 <table ${TABLE} align="center" width="100%" style="max-width:520px;table-layout:fixed">
 ${renderHeader()}
-<tr><td style="padding:24px;background:${colors.card};border:1px solid ${colors.cardBorder};border-top:0;border-radius:0 0 20px 20px;${WRAP_STYLE}">
-<h1 style="margin:0 0 12px;font-size:24px;line-height:31px;font-weight:600;color:${colors.heading}">${escapeHtml(heading)}</h1>
+<tr><td style="padding:20px;background:${colors.card};border:1px solid ${colors.cardBorder};border-top:0;border-radius:0 0 20px 20px;${WRAP_STYLE}">
+<h1 style="margin:0;font-size:22px;line-height:29px;font-weight:600;color:${colors.heading}">${escapeHtml(heading)}</h1>
 ${paragraphs.map(renderParagraph).join('')}
-${photo ? renderPhoto() : ''}
 ${details ? renderDetails(details) : ''}
 ${action ? renderAction(action) : ''}
+${photo ? renderPhoto() : ''}
 </td></tr>
 <tr><td style="padding:16px 24px;font-size:13px;line-height:19px;text-align:center;color:${colors.secondary};${WRAP_STYLE}">${escapeHtml(footer)}</td></tr>
 </table></body></html>`;

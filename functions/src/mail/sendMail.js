@@ -10,7 +10,7 @@ import { LOGO_CONTENT_ID, PHOTO_CONTENT_ID, renderMailHtml, renderMailText } fro
  * @param {string} mail.subject
  * @param {string} mail.heading
  * @param {string[]} mail.paragraphs
- * @param {Buffer|null} [mail.photo] A JPEG, shown below the paragraphs.
+ * @param {Buffer|null} [mail.photo] A JPEG, shown last so that it keeps the action in view.
  * @param {{label: string, value: string}[]} [mail.details]
  * @param {{label: string, url: string}} [mail.action]
  * @param {string} mail.footer Why the recipient gets this message.

@@ -1,5 +1,6 @@
 import { OVERRUN_LIMIT_MS } from '../../domain/viewings.js';
 import { listRecords } from '../core/documents.js';
+import { settleAll } from '../core/settleAll.js';
 import { cancelScheduledViewing } from './cancelViewing.js';
 import { finishViewing } from './endViewing.js';
 
@@ -13,13 +14,6 @@ function listViewingsEndingBy(context, status, latestEndsAt) {
       .where('endsAt', '<=', new Date(latestEndsAt))
       .limit(BATCH_SIZE),
   );
-}
-
-/** One viewing that fails must not hold back the others. */
-async function settleAll(promises) {
-  const results = await Promise.allSettled(promises);
-  const errors = results.filter(({ status }) => status === 'rejected').map(({ reason }) => reason);
-  if (errors.length > 0) throw new AggregateError(errors, `${errors.length} viewings failed`);
 }
 
 export async function endOverdueViewings(context) {

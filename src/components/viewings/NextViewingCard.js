@@ -36,21 +36,16 @@ export function NextViewingCard({ viewing, now, detail, action, onPress }) {
           </View>
           <StoredImage storageKey={property.coverKey} style={styles.cover} />
         </View>
-        <View style={[styles.row, styles.centered]}>
-          <View style={styles.text}>
-            <AppText variant="title" color={colors.onDark} numberOfLines={2}>
+        <View>
+          <View style={styles.titleRow}>
+            <AppText variant="title" color={colors.onDark} numberOfLines={2} style={styles.title}>
               {property.title}
             </AppText>
-            <AppText variant="label" color={colors.secondaryOnDark}>
-              {[detail, formatJoinOpening(viewing, now)].filter(Boolean).join(' · ')}
-            </AppText>
+            <Icon name="chevron-right" size={22} color={colors.secondaryOnDark} />
           </View>
-          <Icon
-            name="chevron-right"
-            size={22}
-            color={colors.secondaryOnDark}
-            style={styles.chevron}
-          />
+          <AppText variant="label" color={colors.secondaryOnDark}>
+            {[detail, formatJoinOpening(viewing, now)].filter(Boolean).join(' · ')}
+          </AppText>
         </View>
       </PressableArea>
       <Button icon="video-outline" isCompact {...action} />
@@ -62,9 +57,9 @@ const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   summary: { gap: spacing.md },
   row: { flexDirection: 'row', gap: spacing.sm },
-  centered: { alignItems: 'center', gap: 0 },
   text: { flex: 1 },
   countdown: { marginVertical: spacing.xs },
   cover: { width: '36%', height: 88, borderRadius: radii.control },
-  chevron: { marginRight: -spacing.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
+  title: { flexShrink: 1 },
 });

@@ -1,18 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/common/Button.js';
-import { Card } from '../../components/common/Card.js';
-import { EmptyState } from '../../components/common/EmptyState.js';
 import { PropertyRow } from '../../components/properties/PropertyRow.js';
 import { useReports } from '../../hooks/reports/useReports.js';
 import { useSession } from '../../hooks/useSession.js';
 import { formatTimeRange } from '../../utils/dates.js';
-import { InviteFrame } from './InviteFrame.js';
+import { UnavailableInvite } from './UnavailableInvite.js';
 
 const STATES = {
+  attended: {
+    illustration: 'reports',
+    title: 'This viewing has ended',
+    message: 'Your comments, screenshots and answers are in your report.',
+  },
   expired: {
     illustration: 'expired',
     title: 'This invitation has expired',
-    message: 'The viewing is over. Ask the landlord for a new one if you’d like to see the home.',
+    message: 'The viewing is over. To see the home, ask the landlord for another.',
   },
   cancelled: {
     illustration: 'cancelled',
@@ -37,59 +40,46 @@ const CANCEL_MESSAGES = {
   accountDeleted: 'The home is no longer listed.',
 };
 
-function InviteeActions({ invite: { viewingId, propertyId, hostId, host } }) {
+/** For a link holder who cannot read the invite, and so learns only its `availability`. */
+export function ClosedInviteLink({ availability }) {
   const navigation = useNavigation();
-  const { userId } = useSession();
-  const hasReport = useReports().data?.some((report) => report.viewingId === viewingId);
-
-  if (hasReport) {
-    return (
-      <Button
-        label="View your report"
-        icon="file-document-outline"
-        onPress={() => navigation.navigate('Report', { viewingId })}
-      />
-    );
-  }
-  if (host.isDeleted) return <Button label="Done" onPress={navigation.goBack} />;
   return (
-    <Button
-      label="Message the landlord"
-      icon="message-text-outline"
-      onPress={() =>
-        navigation.navigate('Thread', { propertyId, landlordId: hostId, tenantId: userId })
-      }
+    <UnavailableInvite
+      {...STATES[availability]}
+      footer={<Button label="Done" onPress={navigation.goBack} />}
     />
   );
 }
 
-/** `invite` is given only when the user can read it. */
 export function ClosedInvite({ availability, invite }) {
   const navigation = useNavigation();
-  const state = STATES[availability];
+  const { userId } = useSession();
+  const { viewingId, propertyId, hostId, host } = invite;
+  const hasReport = useReports().data?.some((report) => report.viewingId === viewingId);
+  const state = STATES[hasReport ? 'attended' : availability];
+
+  function getAction() {
+    if (hasReport) {
+      const onPress = () => navigation.navigate('Report', { viewingId });
+      return { label: 'View your report', icon: 'file-document-outline', onPress };
+    }
+    if (host.isDeleted) return { label: 'Done', onPress: navigation.goBack };
+    const onPress = () =>
+      navigation.navigate('Thread', { propertyId, landlordId: hostId, tenantId: userId });
+    return { label: 'Message the landlord', icon: 'message-text-outline', onPress };
+  }
 
   return (
-    <InviteFrame
-      footer={
-        invite ? (
-          <InviteeActions invite={invite} />
-        ) : (
-          <Button label="Done" onPress={navigation.goBack} />
-        )
+    <UnavailableInvite
+      {...state}
+      message={CANCEL_MESSAGES[invite.cancelReason] ?? state.message}
+      row={
+        <PropertyRow
+          property={invite.property}
+          details={[formatTimeRange(invite.startsAt, invite.endsAt), `With ${host.displayName}`]}
+        />
       }
-    >
-      <EmptyState {...state} message={CANCEL_MESSAGES[invite?.cancelReason] ?? state.message} />
-      {invite && (
-        <Card isPadded={false}>
-          <PropertyRow
-            property={invite.property}
-            details={[
-              formatTimeRange(invite.startsAt, invite.endsAt),
-              `With ${invite.host.displayName}`,
-            ]}
-          />
-        </Card>
-      )}
-    </InviteFrame>
+      footer={<Button {...getAction()} />}
+    />
   );
 }

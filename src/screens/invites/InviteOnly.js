@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { formatCount } from '../../../functions/domain/text.js';
 import { Button } from '../../components/common/Button.js';
-import { Card } from '../../components/common/Card.js';
 import { Dialog } from '../../components/common/Dialog.js';
-import { EmptyState } from '../../components/common/EmptyState.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { Avatar } from '../../components/users/Avatar.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -12,7 +10,7 @@ import { useConnectivity } from '../../hooks/useConnectivity.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSession } from '../../hooks/useSession.js';
 import { getErrorMessage } from '../../utils/errorMessages/index.js';
-import { InviteFrame } from './InviteFrame.js';
+import { UnavailableInvite } from './UnavailableInvite.js';
 
 /** Shown to an account whose address is not the invited one. */
 export function InviteOnly({ link }) {
@@ -22,35 +20,34 @@ export function InviteOnly({ link }) {
   const { unsentCount } = useConnectivity();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
-  // Sign-out goes first: while Home is mounted it would consume the link again.
+  // Sign-out goes first: a signed-in navigator would consume the link at once.
   const accountSwitch = useAction(async () => {
     await signOut();
     await inviteLinks.openLink(link);
   });
 
   return (
-    <InviteFrame
-      footer={
-        <>
-          <Button
-            label="Switch account"
-            icon="account-switch-outline"
-            onPress={unsentCount > 0 ? () => setIsDialogVisible(true) : accountSwitch.run}
-          />
-          <Button label="Stay signed in" variant="text" isCompact onPress={navigation.goBack} />
-        </>
-      }
-    >
-      <EmptyState
+    <>
+      <UnavailableInvite
         illustration="locked"
         title={getErrorMessage({ code: 'invite-only' })}
-        message="The invitation was sent to a different e-mail address. Switch to that account, or ask the landlord to invite this one."
+        message="The invitation went to another address. Switch to that account, or ask the landlord to invite this one."
+        row={
+          profile && (
+            <ListRow title="Signed in as" subtitle={email} leading={<Avatar person={profile} />} />
+          )
+        }
+        footer={
+          <>
+            <Button
+              label="Switch account"
+              icon="account-switch-outline"
+              onPress={unsentCount > 0 ? () => setIsDialogVisible(true) : accountSwitch.run}
+            />
+            <Button label="Stay signed in" variant="text" isCompact onPress={navigation.goBack} />
+          </>
+        }
       />
-      {profile && (
-        <Card isPadded={false}>
-          <ListRow title="Signed in as" subtitle={email} leading={<Avatar person={profile} />} />
-        </Card>
-      )}
       <Dialog
         isVisible={isDialogVisible}
         icon="cloud-off-outline"
@@ -61,6 +58,6 @@ export function InviteOnly({ link }) {
         onConfirm={accountSwitch.run}
         onCancel={() => setIsDialogVisible(false)}
       />
-    </InviteFrame>
+    </>
   );
 }

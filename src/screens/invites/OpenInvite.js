@@ -10,6 +10,7 @@ import { ListRow } from '../../components/common/ListRow.js';
 import { Notice } from '../../components/common/Notice.js';
 import { Avatar } from '../../components/users/Avatar.js';
 import { InviteHeading } from '../../components/viewings/InviteHeading.js';
+import { ViewingSteps } from '../../components/viewings/ViewingSteps.js';
 import { ViewingTimeRow } from '../../components/viewings/ViewingTimeRow.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -23,14 +24,14 @@ function RoleSwitchNotice() {
   const { profile } = useServices();
   const roleSwitch = useAction(async () => {
     await profile.setRole('tenant');
-    showToast('You’re now using Porchlight as a tenant');
+    showToast('Switched to tenant');
   });
 
   return (
     <Notice
       icon="swap-horizontal"
-      title="You’re using Porchlight as a landlord"
-      message="Switch to find this viewing and its report in your tabs. Your properties stay as they are."
+      title="You’re in the landlord role"
+      message="Switch to keep this viewing and its report in your tabs. Nothing is lost."
       action={{ label: 'Switch to tenant', isBusy: roleSwitch.isPending, onPress: roleSwitch.run }}
     />
   );
@@ -89,6 +90,7 @@ export function OpenInvite({ invite, now }) {
           style={styles.row}
         />
       </ListCard>
+      <ViewingSteps />
     </InviteFrame>
   );
 }

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { getInviteAvailability } from '../../../functions/domain/invites.js';
 import { SECOND_MS } from '../../../functions/domain/time.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useInvite } from '../../hooks/viewings/useInvite.js';
+import { getDisplayedAvailability } from '../../utils/viewingTimes.js';
 import { ClosedInvite } from './ClosedInvite.js';
 import { InviteOnly } from './InviteOnly.js';
 import { InvitePending } from './InvitePending.js';
@@ -25,7 +25,7 @@ export function VerifiedInvite({ link }) {
   if (query.error?.code === 'permission-denied') return <InviteOnly link={link} />;
   if (!invite || hostedViewingId) return <InvitePending query={query} />;
 
-  const availability = getInviteAvailability(invite, now);
+  const availability = getDisplayedAvailability(invite, now);
   return availability === 'open' ? (
     <OpenInvite invite={invite} now={now} />
   ) : (

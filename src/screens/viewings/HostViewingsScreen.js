@@ -1,6 +1,5 @@
 import { formatCount } from '../../../functions/domain/text.js';
 import { SECOND_MS } from '../../../functions/domain/time.js';
-import { getJoinWindow } from '../../../functions/domain/viewings.js';
 import { ListCard } from '../../components/common/Card.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { IconButton } from '../../components/common/IconButton.js';
@@ -15,6 +14,7 @@ import {
   useUndeliveredInvites,
 } from '../../hooks/viewings/useViewingLists.js';
 import { formatAttendance, getHostJoinLabel } from '../../utils/viewingLabels.js';
+import { isViewingOpen } from '../../utils/viewingTimes.js';
 import { HostedViewingRow } from './HostedViewingRow.js';
 import { PastSection } from './PastSection.js';
 import { ShowMoreButton } from './ShowMoreButton.js';
@@ -40,7 +40,7 @@ export function HostViewingsScreen({ navigation }) {
   const open = useOpenHostedViewings();
   const past = usePastHostedViewings(RECENT_VIEWING_COUNT);
   const viewings = open.data ?? [];
-  const nextViewing = viewings.find((viewing) => getJoinWindow(viewing, now) !== 'closed');
+  const nextViewing = viewings.find((viewing) => isViewingOpen(viewing, now));
   const laterViewings = viewings.filter((viewing) => viewing !== nextViewing);
 
   const openSchedule = () => navigation.navigate('ScheduleViewing');
@@ -60,7 +60,7 @@ export function HostViewingsScreen({ navigation }) {
         <EmptyState
           illustration="viewings"
           title="Schedule your first viewing"
-          message="Pick a time, invite tenants by e-mail, and show them around on a live video call."
+          message="Pick a time, invite tenants, and show them around on a live video call."
           action={scheduleAction}
         />
       }

@@ -60,7 +60,7 @@ export function TenantViewingsScreen({ navigation }) {
         <EmptyState
           illustration="invite"
           title="Viewings arrive by invitation"
-          message={`Ask a landlord to invite ${email}. You’ll get an e-mail, and the viewing will appear here.`}
+          message={`Give a landlord your address, and their invitation will appear here:\n${email}`}
         />
       }
     >

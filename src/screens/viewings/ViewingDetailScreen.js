@@ -1,5 +1,4 @@
 import { SECOND_MS } from '../../../functions/domain/time.js';
-import { getJoinWindow } from '../../../functions/domain/viewings.js';
 import { Button } from '../../components/common/Button.js';
 import { ListCard } from '../../components/common/Card.js';
 import { Notice } from '../../components/common/Notice.js';
@@ -14,6 +13,7 @@ import { useConnectivity } from '../../hooks/useConnectivity.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useViewing } from '../../hooks/viewings/useViewing.js';
 import { getHostJoinLabel } from '../../utils/viewingLabels.js';
+import { isViewingOpen } from '../../utils/viewingTimes.js';
 import { InviteeSection } from './InviteeSection.js';
 import { ViewingActions } from './ViewingActions.js';
 import { ViewingReports } from './ViewingReports.js';
@@ -30,7 +30,7 @@ export function ViewingDetailScreen({ navigation, route }) {
   const connectivity = useConnectivity();
   const now = useNow(10 * SECOND_MS);
   const viewing = query.data;
-  const isOpen = Boolean(viewing) && getJoinWindow(viewing, now) !== 'closed';
+  const isOpen = Boolean(viewing) && isViewingOpen(viewing, now);
   const openProperty = () =>
     navigation.navigate('PropertyDetail', { propertyId: viewing.propertyId });
 

@@ -22,16 +22,14 @@ const CONTENT_BY_KIND = {
   invited: ({ host, property }) => ({
     subject: `Invitation to view ${property.title}`,
     heading: 'You’re invited to a viewing',
-    paragraphs: [
-      `${host.displayName} would like to show you this home on a live video call. There’s no need to travel: you join from your phone.`,
-    ],
+    paragraphs: [`${host.displayName} would like to show you this home on a live video call.`],
     actionLabel: 'Open invitation',
   }),
   rescheduled: ({ host, property }) => ({
     subject: `New time for your viewing of ${property.title}`,
     heading: 'Your viewing has a new time',
     paragraphs: [
-      `${host.displayName} has moved this viewing. Open the invitation to accept, or to decline if the new time doesn’t suit you.`,
+      `${host.displayName} has moved this viewing. If the new time doesn’t suit you, you can decline.`,
     ],
     actionLabel: 'Open invitation',
   }),

@@ -3,6 +3,7 @@ import { getInviteAvailability } from '../../../domain/invites.js';
 import { getThumbnailKey } from '../../../domain/storageKeys.js';
 import { defineTrigger } from '../../core/definitions.js';
 import { getRecord, listRecords } from '../../core/documents.js';
+import { settleAll } from '../../core/settleAll.js';
 import { sendMail } from '../../mail/sendMail.js';
 import { getInviteReference } from '../documents.js';
 import { listSuppressedEmails } from '../suppression.js';
@@ -110,5 +111,5 @@ export async function retryInviteMail(context) {
       .where('retryAt', '<=', new Date(context.getNow()))
       .limit(SWEEP_BATCH_SIZE),
   );
-  await Promise.all(jobs.map((job) => runMailJob(context, job)));
+  await settleAll(jobs.map((job) => runMailJob(context, job)));
 }

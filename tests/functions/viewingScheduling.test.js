@@ -1,0 +1,207 @@
+import { beforeEach, describe, expect, test } from '@jest/globals';
+import { DAY_MS, HOUR_MS } from '../../functions/domain/time.js';
+import {
+  consumeMailQuota,
+  DAILY_MAIL_QUOTA,
+} from '../../functions/src/viewings/mail/queueInviteMail.js';
+import {
+  cancelPropertyViewings,
+  syncPropertyViewings,
+} from '../../functions/src/viewings/propertyViewings.js';
+import { createViewingTestbed, ENDS_AT, NOW, STARTS_AT } from '../fixtures/viewingTestbed.js';
+import { listMail } from '../support/mail.js';
+import { createUniqueEmail } from '../support/users.js';
+
+let testbed;
+beforeEach(async () => {
+  testbed = await createViewingTestbed();
+});
+
+const callAsHost = (name, input) => testbed.call(testbed.host, name, input);
+const schedule = (overrides) =>
+  callAsHost('scheduleViewing', testbed.createScheduleInput(overrides));
+const createEmails = (count) => Array.from({ length: count }, () => createUniqueEmail());
+
+describe('scheduleViewing', () => {
+  test('creates a scheduled viewing with one invite for each normalised address', async () => {
+    const { viewingId } = await schedule({ emails: [' Ana@Example.test', 'ana@example.test'] });
+
+    expect(await testbed.getViewing(viewingId)).toMatchObject({
+      status: 'scheduled',
+      startsAt: STARTS_AT,
+      endsAt: ENDS_AT,
+      inviteCount: 1,
+      participantIds: [testbed.host.userId],
+    });
+    expect(await testbed.listInvites(viewingId)).toMatchObject([
+      { email: 'ana@example.test', status: 'sent', endsAt: ENDS_AT },
+    ]);
+  });
+
+  test('creates one viewing and sends one e-mail when called twice at once', async () => {
+    const input = testbed.createScheduleInput();
+
+    await Promise.all([callAsHost('scheduleViewing', input), callAsHost('scheduleViewing', input)]);
+    await testbed.deliverMail();
+
+    expect(await testbed.listCollection('viewings')).toHaveLength(1);
+    expect(await listMail(testbed.tenant.email)).toHaveLength(1);
+  });
+
+  test.each([15, 90])('accepts %i minutes and 10 invitees', async (durationMin) => {
+    const { viewingId } = await schedule({ durationMin, emails: createEmails(10) });
+
+    expect(await testbed.getViewing(viewingId)).toMatchObject({ durationMin, inviteCount: 10 });
+  });
+
+  test.each([
+    ['14 minutes', { durationMin: 14 }, 'invalid-argument'],
+    ['91 minutes', { durationMin: 91 }, 'invalid-argument'],
+    ['no invitee', { emails: [] }, 'invalid-argument'],
+    ['11 invitees', { emails: createEmails(11) }, 'invalid-argument'],
+    ['a header in an address', { emails: ['a@x.test\nBcc: b@x.test'] }, 'invalid-argument'],
+    ['an unknown time zone', { timeZone: 'Mars/Olympus' }, 'invalid-argument'],
+    ['a start that is now', { startsAt: NOW }, 'start-in-past'],
+    ['a start over a year ahead', { startsAt: NOW + 366 * DAY_MS }, 'start-too-distant'],
+  ])('refuses %s', async (_, overrides, code) => {
+    await expect(schedule(overrides)).rejects.toMatchObject({ code });
+  });
+
+  test.each(['draft', 'archived'])('refuses a property that is %s', async (status) => {
+    await testbed.context.firestore.doc(`properties/${testbed.property.id}`).update({ status });
+
+    await expect(schedule()).rejects.toMatchObject({ code: 'property-inactive' });
+  });
+
+  test('refuses the host’s own address', async () => {
+    await expect(schedule({ emails: [testbed.host.email] })).rejects.toMatchObject({
+      code: 'self-invite',
+    });
+  });
+
+  test('refuses invitations beyond the daily quota', async () => {
+    await consumeMailQuota(testbed.context, testbed.host.userId, DAILY_MAIL_QUOTA - 1);
+
+    await expect(schedule({ emails: createEmails(2) })).rejects.toMatchObject({
+      code: 'invite-quota-exceeded',
+      details: { resetsAt: NOW + DAY_MS },
+    });
+  });
+});
+
+describe('rescheduleViewing', () => {
+  const newTime = { startsAt: STARTS_AT + HOUR_MS, durationMin: 60, timeZone: 'Europe/London' };
+
+  test('moves the invites and keeps their answers', async () => {
+    const { id: viewingId } = await testbed.addViewing();
+
+    await callAsHost('rescheduleViewing', { viewingId, ...newTime });
+
+    expect(await testbed.listInvites(viewingId)).toMatchObject([
+      { status: 'accepted', startsAt: STARTS_AT + HOUR_MS, endsAt: STARTS_AT + 2 * HOUR_MS },
+    ]);
+  });
+
+  test('sends one e-mail when repeated', async () => {
+    const { id: viewingId } = await testbed.addViewing();
+
+    await callAsHost('rescheduleViewing', { viewingId, ...newTime });
+    await testbed.deliverMail();
+    await callAsHost('rescheduleViewing', { viewingId, ...newTime });
+    await testbed.deliverMail();
+
+    expect(await listMail(testbed.tenant.email)).toHaveLength(1);
+  });
+
+  test('refuses a time in the past', async () => {
+    const { id: viewingId } = await testbed.addViewing();
+
+    await expect(
+      callAsHost('rescheduleViewing', { viewingId, ...newTime, startsAt: NOW - 1 }),
+    ).rejects.toMatchObject({ code: 'start-in-past' });
+  });
+
+  test.each(['live', 'ended', 'cancelled'])('refuses a viewing that is %s', async (status) => {
+    const { id: viewingId } = await testbed.addViewing({ status });
+
+    await expect(callAsHost('rescheduleViewing', { viewingId, ...newTime })).rejects.toMatchObject({
+      code: `viewing-${status}`,
+    });
+  });
+});
+
+describe('cancelViewing', () => {
+  test('revokes the invites and closes the gallery', async () => {
+    const { id: viewingId } = await testbed.addViewing();
+
+    await callAsHost('cancelViewing', { viewingId });
+
+    expect(await testbed.getViewing(viewingId)).toMatchObject({ status: 'cancelled' });
+    expect(await testbed.listInvites(viewingId)).toMatchObject([{ status: 'revoked' }]);
+    expect(await testbed.listCollection('propertyAccess')).toEqual([]);
+  });
+
+  test('e-mails each current invitee once when repeated', async () => {
+    const revokedEmail = createUniqueEmail();
+    const { id: viewingId } = await testbed.addViewing({
+      invites: [{ email: revokedEmail, status: 'revoked' }],
+    });
+
+    await callAsHost('cancelViewing', { viewingId });
+    await testbed.deliverMail();
+    await callAsHost('cancelViewing', { viewingId });
+    await testbed.deliverMail();
+
+    expect(await listMail(testbed.tenant.email)).toMatchObject([
+      { subject: 'Viewing cancelled: Mews house with courtyard' },
+    ]);
+    expect(await listMail(revokedEmail)).toEqual([]);
+  });
+
+  test('refuses a live viewing', async () => {
+    const { id: viewingId } = await testbed.addViewing({ status: 'live' });
+
+    await expect(callAsHost('cancelViewing', { viewingId })).rejects.toMatchObject({
+      code: 'viewing-live',
+    });
+  });
+});
+
+describe('a property with viewings', () => {
+  test('cancels only the scheduled ones on deletion', async () => {
+    const scheduled = await testbed.addViewing();
+    const ended = await testbed.addViewing({ status: 'ended' });
+
+    await cancelPropertyViewings(testbed.context, testbed.property.id);
+
+    expect(await testbed.getViewing(scheduled.id)).toMatchObject({
+      cancelReason: 'propertyDeleted',
+    });
+    expect(await testbed.getViewing(ended.id)).toMatchObject({ status: 'ended' });
+  });
+
+  test('cannot be deleted during a live one', async () => {
+    await testbed.addViewing({ status: 'live' });
+
+    await expect(
+      cancelPropertyViewings(testbed.context, testbed.property.id),
+    ).rejects.toMatchObject({ code: 'viewing-live' });
+  });
+
+  test('passes a new rent to scheduled invites, and not to past ones', async () => {
+    const { context, property } = testbed;
+    const scheduled = await testbed.addViewing();
+    const ended = await testbed.addViewing({ status: 'ended' });
+    await context.firestore.doc(`properties/${property.id}`).update({ rentAmount: 1900 });
+
+    await syncPropertyViewings.execute({
+      context,
+      before: property,
+      after: { ...property, rentAmount: 1900 },
+      params: { propertyId: property.id },
+    });
+
+    expect((await testbed.getInvite(scheduled.invites[0].id)).property.rentAmount).toBe(1900);
+    expect((await testbed.getInvite(ended.invites[0].id)).property.rentAmount).toBe(1850);
+  });
+});
