@@ -21,3 +21,19 @@ test('shows the app in a phone-sized frame on a desktop', async ({ server, openP
   await expect(phoneFrame.getByRole('tab', { name: 'Reports' })).toBeVisible();
   expect(await phoneFrame.locator('body').evaluate(() => window.innerWidth)).toBe(390);
 });
+
+test('reaches the server when the network returns after a restart', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await createTestUser(server, { role: 'landlord' });
+  const phone = await openPhone(user);
+  await expect(phone.page.getByRole('tab', { name: 'Properties' })).toBeVisible();
+  await phone.setOnline(false);
+  await phone.restart();
+  await server.firestore.doc(`users/${user.userId}`).update({ role: 'tenant' });
+
+  await phone.setOnline(true);
+
+  await expect(phone.page.getByRole('tab', { name: 'Reports' })).toBeVisible();
+});

@@ -32,6 +32,13 @@
       textarea {
         field-sizing: content;
       }
+      /* The picker's own text is transparent, and its options would inherit that. */
+      option {
+        color: #0e1c36;
+      }
+      select {
+        cursor: pointer;
+      }
       * {
         scrollbar-width: none;
       }

@@ -31,6 +31,14 @@ function waitForStableScreen(page) {
   });
 }
 
+/** react-native-web drops the role of a modal that another one covers, but keeps `aria-modal`. */
+function isCoveredModal(ruleId, { html }) {
+  const [openingTag] = html.split('>');
+  return (
+    ruleId === 'aria-allowed-attr' && /aria-modal/.test(openingTag) && !/ role=/.test(openingTag)
+  );
+}
+
 async function listAccessibilityFindings(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -39,7 +47,11 @@ async function listAccessibilityFindings(page) {
     .analyze();
   return violations
     .filter((violation) => FAILING_IMPACTS.includes(violation.impact))
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+    .flatMap(({ id, nodes }) =>
+      nodes
+        .filter((node) => !isCoveredModal(id, node))
+        .map((node) => `${id}: ${node.html} ${node.failureSummary}`),
+    );
 }
 
 /**

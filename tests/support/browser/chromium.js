@@ -18,7 +18,8 @@ export function getLaunchOptions() {
     executablePath: findChromium(),
     args: [
       '--allow-loopback-in-peer-connection',
-      '--disable-features=WebRtcHideLocalIpsWithMdns',
+      // A page reloaded offline is served by Playwright, so it would count as a public site.
+      '--disable-features=WebRtcHideLocalIpsWithMdns,LocalNetworkAccessChecks',
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
       '--disable-background-networking',

@@ -1,9 +1,12 @@
 const FAILED_REQUEST_PREFIX = 'Failed to load resource';
 
+// After a failed stream the Firestore SDK probes this image, whose host Chromium does not resolve.
+const CONNECTIVITY_PROBE_PATTERN = /\/images\/cleardot\.gif/;
+
 /** Collects the console errors and uncaught exceptions of a test's pages. */
 export function createConsoleErrorLog() {
   const errors = [];
-  const allowedPatterns = [];
+  const allowedPatterns = [CONNECTIVITY_PROBE_PATTERN];
 
   // The browser logs each failed request itself, even one that the app handles.
   const isAllowed = (error) =>
