@@ -1,0 +1,56 @@
+import { getRecord } from '../../functions/src/core/documents.js';
+import { PAST_VIEWINGS } from './demoHistory.js';
+import { DEMO_HOMES } from './demoHomes.js';
+import { DEMO_LOGINS } from './logins.js';
+import { seedPastViewing } from './seedPastViewing.js';
+import { seedProperty } from './seedProperty.js';
+import { seedUpcomingViewings } from './seedUpcomingViewings.js';
+
+function getDemoUserId({ name }) {
+  return `demo-${name}`;
+}
+
+async function createPerson({ context, startDevice }, login) {
+  const { displayName, email, password, role } = login;
+  const userId = getDemoUserId(login);
+  await context.auth.createUser({ uid: userId, displayName, email, password, emailVerified: true });
+  const { services, close } = await startDevice({ email, password });
+  await services.profile.setRole(role);
+  return { ...login, userId, services, close };
+}
+
+async function findPerson(context, login) {
+  const userId = getDemoUserId(login);
+  const user = await getRecord(context.firestore.doc(`users/${userId}`));
+  return user && !user.deletionRequestedAt ? { ...login, userId } : null;
+}
+
+function indexByName(people) {
+  return Object.fromEntries(people.filter(Boolean).map((person) => [person.name, person]));
+}
+
+/**
+ * Fills an empty stack through the app's own services and functions.
+ * @param {object} stack
+ * @param {import('../../functions/src/core/definitions.js').Context} stack.context
+ * @param {(login: object) => Promise<{services: object, close: Function}>} stack.startDevice
+ */
+export async function seedDemoData(stack) {
+  const { context } = stack;
+  const people = indexByName(
+    await Promise.all(DEMO_LOGINS.map((login) => createPerson(stack, login))),
+  );
+
+  for (const demoHome of DEMO_HOMES) await seedProperty(people.landlord.services, demoHome);
+  await Promise.all(
+    PAST_VIEWINGS.map((pastViewing) => seedPastViewing(context, people, pastViewing)),
+  );
+  await seedUpcomingViewings(context, people);
+  await Promise.all(Object.values(people).map((person) => person.close()));
+}
+
+/** Brings the upcoming viewings of saved demo data up to date, however old it is. */
+export async function refreshDemoData({ context }) {
+  const people = await Promise.all(DEMO_LOGINS.map((login) => findPerson(context, login)));
+  await seedUpcomingViewings(context, indexByName(people));
+}
