@@ -217,7 +217,6 @@ test('the Properties tab while loading', async ({ server, openPhone }) => {
             ...adapters.asyncStorage,
             getAllKeys: () => new Promise(() => {}),
           };
-          return adapters;
         };
       }),
   });

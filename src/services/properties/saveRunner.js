@@ -1,5 +1,4 @@
 import { listLocalItems } from '../../../functions/domain/propertyDrafts.js';
-import { commitDraft } from './commitDraft.js';
 
 const COMMIT_RETRY_DELAY_MS = 3000;
 // `aborted` and `failed-precondition` mean that another write to the property came first.
@@ -10,8 +9,7 @@ const TRANSIENT_ERROR_CODES = ['network', 'aborted', 'failed-precondition'];
  * once all of them are uploaded. It keeps no progress of its own, but derives the next step from
  * the stored drafts and the upload queue, so a restart continues where the app stopped.
  */
-export function createSaveRunner(dependencies, { draftStore, onCommitted }) {
-  const { uploadQueue, network } = dependencies;
+export function createSaveRunner({ uploadQueue, network, commitDraft }, { draftStore, onCommitted }) {
   const commits = new Map();
   const enqueuingKeys = new Set();
   let unsubscribers = [];
@@ -28,7 +26,7 @@ export function createSaveRunner(dependencies, { draftStore, onCommitted }) {
   async function runCommit(draft, uploads) {
     let nextStepDelayMs = 0;
     try {
-      const propertyFields = await commitDraft(dependencies, draft, uploads);
+      const propertyFields = await commitDraft(draft, uploads);
       // A draft that was edited during the commit still holds unsaved work.
       const isUnchanged = draftStore.getDraft(draft.propertyId) === draft;
       if (isUnchanged) await onCommitted(draft, propertyFields);
