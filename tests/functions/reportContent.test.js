@@ -6,30 +6,28 @@ import { removeStoredFiles } from '../../functions/src/media/storedFiles.js';
 import { loadReportImages } from '../../functions/src/reports/loadReportImages.js';
 import { runReport } from '../../functions/src/reports/runReport.js';
 import { finishViewing } from '../../functions/src/viewings/endViewing.js';
-import { createImageBytes, storeFile } from '../fixtures/media.js';
-import {
-  createAnswer,
-  createComment,
-  createFeedback,
-  createScreenshot,
-} from '../fixtures/notes.js';
+import { createImageBytes } from '../fixtures/media.js';
+import { createFeedback } from '../fixtures/notes.js';
 import { buildReportContent } from '../fixtures/reportContent.js';
-import { createLiveViewing, getReport, readReportPdf } from '../fixtures/reports.js';
+import {
+  addTenantNotes,
+  createLiveViewing,
+  getReport,
+  readReportPdf,
+} from '../fixtures/reports.js';
 import { createTestContext } from '../support/context.js';
 import { createTestUser } from '../support/users.js';
 
 const context = createTestContext({ isIsolated: true });
 
-async function addNotes({ viewing, property }, { userId }, text) {
-  const viewingId = viewing.id;
-  const tenantFields = { viewingId, tenantId: userId };
-  const screenshot = await createScreenshot(context, { viewingId, authorId: userId });
-  await Promise.all([
-    storeFile(context, screenshot),
-    createComment(context, { viewingId, authorId: userId, text }),
-    createAnswer(context, { ...tenantFields, questionId: 'storage', value: 'yes' }),
-    createFeedback(context, { ...tenantFields, propertyId: property.id, note: text }),
-  ]);
+function addNotes({ viewing }, author, text) {
+  const notes = {
+    comments: [{ text }],
+    screenshots: [{}],
+    answers: { storage: 'yes' },
+    feedback: { note: text },
+  };
+  return addTenantNotes(context, { viewing, tenant: author }, notes);
 }
 
 async function generateReport({ viewing, reportId }) {

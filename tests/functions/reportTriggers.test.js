@@ -1,8 +1,9 @@
 import { expect, test } from '@jest/globals';
 import { recoverReport } from '../../functions/src/reports/recoverReports.js';
 import { createImageBytes, storeFile } from '../fixtures/media.js';
-import { createAnswer, createScreenshot } from '../fixtures/notes.js';
+import { createScreenshot } from '../fixtures/notes.js';
 import {
+  addTenantNotes,
   createLiveViewing,
   endViewingAndWait,
   readReportPdf,
@@ -12,16 +13,11 @@ import { createTestContext } from '../support/context.js';
 
 const context = createTestContext();
 
-function answerQuestion({ viewing, tenant }, value) {
-  const fields = { viewingId: viewing.id, tenantId: tenant.userId, questionId: 'storage' };
-  return createAnswer(context, { ...fields, value });
-}
-
 test('regenerates the PDF when an answer is edited after the end', async () => {
   const fixture = await createLiveViewing(context);
   const { pdfKey } = await endViewingAndWait(context, fixture);
 
-  await answerQuestion(fixture, 'no');
+  await addTenantNotes(context, fixture, { answers: { storage: 'no' } });
 
   await waitForReadyReport(context, fixture.reportId, pdfKey);
   expect((await readReportPdf(context, fixture.reportId)).text).toContain('for you? No From');

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { showToast } from '../../utils/toast.js';
@@ -14,21 +15,24 @@ export function useReportPdf(report) {
   const [result, setResult] = useState({ file: null, error: null, requestedKey: null });
   const [retryCount, setRetryCount] = useState(0);
   const { id, pdfKey } = report;
+  const isHostDeleted = report.host.isDeleted;
+  // Each answer edited on the screen above this one makes a new PDF. Only the last is downloaded.
+  const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (pdfKey === null) return undefined;
+    if (pdfKey === null || !isFocused) return undefined;
     let isCurrent = true;
     function updateResult(changes) {
       if (isCurrent) setResult((previous) => ({ ...previous, ...changes, requestedKey: pdfKey }));
     }
-    reportFiles.openPdf({ id, pdfKey }).then(
+    reportFiles.openPdf({ id, pdfKey, host: { isDeleted: isHostDeleted } }).then(
       (openedFile) => updateResult({ file: openedFile, error: null }),
       (error) => updateResult({ error }),
     );
     return () => {
       isCurrent = false;
     };
-  }, [reportFiles, id, pdfKey, connectionCount, retryCount]);
+  }, [reportFiles, id, pdfKey, isHostDeleted, isFocused, connectionCount, retryCount]);
 
   const file = pdfKey === null ? null : result.file;
   const share = useAction(() => reportFiles.sharePdf(report, file.uri));

@@ -17,6 +17,13 @@ const CARD_BORDER_WIDTH = 1;
 const ROW_INSET = 6;
 const TITLE_ROW_INDEX = 1;
 
+/** When the columns do not fit, the last visible one is cut in half to show that more follow. */
+function getTableWidth(columnCount, visibleWidth, fontScale) {
+  const fittingCount = visibleWidth / (MIN_COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE));
+  if (columnCount <= fittingCount) return visibleWidth;
+  return (visibleWidth * columnCount) / (Math.round(fittingCount) - 0.5);
+}
+
 function PhotoRow({ reports, onOpenReport }) {
   return (
     <View style={styles.row}>
@@ -61,7 +68,7 @@ function TitleRow({ reports, onOpenReport }) {
 export function ComparisonTable({ reports, rows, onOpenReport }) {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const visibleWidth = windowWidth - 2 * (spacing.gutter + CARD_BORDER_WIDTH);
-  const minTableWidth = reports.length * MIN_COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const tableWidth = getTableWidth(reports.length, visibleWidth, fontScale);
 
   const scrollX = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
@@ -75,7 +82,7 @@ export function ComparisonTable({ reports, rows, onOpenReport }) {
         scrollEventThrottle={16}
         onScroll={handleScroll}
       >
-        <View style={{ width: Math.max(visibleWidth, minTableWidth) }}>
+        <View style={{ width: tableWidth }}>
           <ScrollView nestedScrollEnabled stickyHeaderIndices={[TITLE_ROW_INDEX]}>
             <PhotoRow reports={reports} onOpenReport={onOpenReport} />
             <TitleRow reports={reports} onOpenReport={onOpenReport} />
@@ -113,8 +120,18 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: ROW_INSET, paddingHorizontal: ROW_INSET },
   column: { flex: 1 },
   photo: { height: 112, marginTop: ROW_INSET, borderRadius: radii.control },
-  titleRow: { backgroundColor: colors.card },
-  title: { minHeight: sizes.touchTarget, paddingHorizontal: 6, paddingVertical: spacing.sm },
+  titleRow: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+  title: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 6,
+    paddingVertical: spacing.sm,
+  },
   band: { backgroundColor: colors.tint },
   label: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   valueRow: { paddingVertical: ROW_INSET },

@@ -1,5 +1,6 @@
 import { AppText } from '../../components/common/AppText.js';
 import { Button } from '../../components/common/Button.js';
+import { Card } from '../../components/common/Card.js';
 import { OfflineBanner } from '../../components/common/OfflineBanner.js';
 import { QueryState } from '../../components/common/QueryState.js';
 import { Screen } from '../../components/common/Screen.js';
@@ -31,7 +32,9 @@ export function EditAnswersScreen({ navigation, route }) {
             <AppText variant="label" color={colors.secondary}>
               Changes are saved as you go, and your report is updated to match.
             </AppText>
-            <QuestionnaireForm viewing={viewing} />
+            <Card>
+              <QuestionnaireForm viewing={viewing} />
+            </Card>
           </>
         )}
       </QueryState>

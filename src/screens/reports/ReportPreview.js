@@ -14,12 +14,17 @@ import { getErrorMessage } from '../../utils/errorMessages/index.js';
 const A4_ASPECT_RATIO = 210 / 297;
 
 function PreviewFailure({ error, onRetry }) {
+  const isOffline = error.code === 'network';
   return (
     <Card isPadded={false}>
       <EmptyState
-        illustration={error.code === 'network' ? 'offline' : 'error'}
+        icon={isOffline ? 'cloud-off-outline' : 'file-alert-outline'}
         title="We couldn’t open the PDF"
-        message={getErrorMessage(error)}
+        message={
+          isOffline
+            ? 'It isn’t saved on this phone yet, and will open once you’re online.'
+            : getErrorMessage(error)
+        }
         action={{ label: 'Retry', icon: 'refresh', variant: 'outline', onPress: onRetry }}
       />
     </Card>

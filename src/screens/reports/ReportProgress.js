@@ -40,7 +40,7 @@ export function ReportProgress({ report: { attemptCount, state } }) {
       <AppText variant="label" align="center" color={colors.secondary}>
         {isRetrying
           ? 'This is taking longer than usual, so we’re trying again.'
-          : 'It takes a few seconds, and carries on if you leave.'}
+          : 'It carries on if you leave this screen.'}
       </AppText>
       <View
         accessible

@@ -9,6 +9,7 @@ import { colors, opacities, radii, spacing } from '../../theme/index.js';
 import { formatDay } from '../../utils/dates.js';
 
 const THUMBNAIL_SIZE = 76;
+const NO_BREAK_SPACE = '\u00A0';
 
 function SelectionMark({ isSelected }) {
   if (isSelected) return <Icon name="check-circle" size={26} color={colors.primary} />;
@@ -42,7 +43,7 @@ export function ReportRow({ report, selection, onPress }) {
           {property.title}
         </AppText>
         <AppText variant="label" color={colors.secondary}>
-          {formatRent(property)} · {formatDay(report.viewedAt)}
+          {formatRent(property)} · {formatDay(report.viewedAt).replaceAll(' ', NO_BREAK_SPACE)}
         </AppText>
         <ReportFigures report={report} />
       </View>

@@ -28,8 +28,12 @@ function NoReport({ viewing }) {
 
 function TenantReport({ viewingId, tenantId, viewing }) {
   const query = useReport({ viewingId, tenantId });
-  if (query.data) return <ReportView key={query.data.id} report={query.data} viewing={viewing} />;
-  return <ReportPlaceholder query={query} empty={<NoReport viewing={viewing} />} />;
+  const report = query.data;
+  if (!report) return <ReportPlaceholder query={query} empty={<NoReport viewing={viewing} />} />;
+  // The key drops the PDF on screen when the landlord's account is deleted.
+  return (
+    <ReportView key={`${report.id}:${report.host.isDeleted}`} report={report} viewing={viewing} />
+  );
 }
 
 /** One tenant's report. Without `tenantId`: the user's own, or the host's list by tenant. */

@@ -57,12 +57,13 @@ export function ReportView({ report, viewing }) {
   const isHost = useSession().userId === report.hostId;
   const pdf = useReportPdf(report);
   const status = getReportStatus(report);
+  const hasActions = report.pdfKey !== null && (pdf.file !== null || pdf.error === null);
 
   return (
     <ReportLayout
       subtitle={isHost ? report.tenant.displayName : undefined}
       trailing={<MessageButton report={report} recipient={isHost ? report.tenant : report.host} />}
-      footer={report.pdfKey && <PdfActions pdf={pdf} />}
+      footer={hasActions && <PdfActions pdf={pdf} />}
     >
       <ReportHero report={report} />
       {viewing && <UnsentNotes viewing={viewing} />}

@@ -64,7 +64,7 @@ export function ReportsScreen({ navigation }) {
 
   const canSelect = reports.filter(canCompareReport).length >= COMPARE_MIN_COUNT;
   const headerAction = isSelecting
-    ? { label: 'Cancel', onPress: () => setIsSelecting(false) }
+    ? { label: 'Cancel', variant: 'outline', onPress: () => setIsSelecting(false) }
     : { label: 'Compare', icon: 'compare-horizontal', onPress: startSelecting };
 
   return (
@@ -72,10 +72,7 @@ export function ReportsScreen({ navigation }) {
       isTab
       isScrollable={false}
       header={
-        <TabHeader
-          title="Reports"
-          trailing={canSelect && <Button variant="tint" isCompact {...headerAction} />}
-        />
+        <TabHeader title="Reports" trailing={canSelect && <Button isCompact {...headerAction} />} />
       }
       banner={<OfflineBanner {...connectivity} />}
       footer={isSelecting && <CompareButton selection={selection} onPress={openComparison} />}

@@ -10,16 +10,20 @@ export function createReportFileService({ adapters, documentCache, storage, user
      * Resolves to `{ uri, pdfKey }` of the report's PDF on this device. When the current PDF cannot
      * be downloaded, such as offline, that is the last one opened here.
      */
-    async openPdf({ id, pdfKey }) {
+    async openPdf({ id, pdfKey, host }) {
       const entryKey = `openedReport:${id}`;
-      const openedKey = await storage.get(entryKey);
+      const lastOpened = await storage.get(entryKey);
       try {
         const uri = await documentCache.getFileUri(pdfKey);
-        await storage.set(entryKey, pdfKey);
+        await storage.set(entryKey, { pdfKey, isHostDeleted: host.isDeleted });
         return { uri, pdfKey };
       } catch (error) {
-        if (openedKey === null) throw error;
-        return { uri: await documentCache.getFileUri(openedKey), pdfKey: openedKey };
+        // A copy from before the landlord's deletion shows what they asked to have removed.
+        if (lastOpened?.isHostDeleted !== host.isDeleted) throw error;
+        return {
+          uri: await documentCache.getFileUri(lastOpened.pdfKey),
+          pdfKey: lastOpened.pdfKey,
+        };
       }
     },
 

@@ -1,3 +1,4 @@
+import { DELETED_QUESTION_TEXT } from '../../../functions/domain/account.js';
 import { formatRent, formatRentAmount, getMonthlyRent } from '../../../functions/domain/rent.js';
 import { formatAnswer, getAverageRating } from '../../../functions/domain/reports.js';
 import { formatCount } from '../../../functions/domain/text.js';
@@ -69,10 +70,14 @@ function isSameQuestion(first, second) {
   return normalizeQuestion(first.text) === normalizeQuestion(second.text);
 }
 
+function isComparableAnswer({ type, text }) {
+  return type === 'yesno' && text !== DELETED_QUESTION_TEXT;
+}
+
 function createAnswerRows(reports) {
   const groups = [];
   reports.forEach(({ summaryJson }, columnIndex) => {
-    for (const answer of summaryJson.answers.filter(({ type }) => type === 'yesno')) {
+    for (const answer of summaryJson.answers.filter(isComparableAnswer)) {
       const group = groups.find(
         ({ question, answers }) => !answers.has(columnIndex) && isSameQuestion(question, answer),
       );

@@ -96,6 +96,10 @@ describe('yes/no answers', () => {
     expect(table.map((row) => row[1])).toEqual(['Yes', 'No']);
   });
 
+  test("leaves out questions whose text went with their landlord's account", () => {
+    expect(getAnswerTable([{ text: 'Deleted question' }], [])).toEqual([]);
+  });
+
   test('leaves out other question types', () => {
     expect(getAnswerTable([{ type: 'scale', value: '4' }], [])).toEqual([]);
   });

@@ -1,0 +1,192 @@
+import sharp from 'sharp';
+import { getSamplePhoto } from '../../dev/seed/artwork/sampleMedia.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/domain/time.js';
+import { anonymizeReports } from '../../functions/src/account/anonymizeReports.js';
+import { finishViewing } from '../../functions/src/viewings/endViewing.js';
+import {
+  addTenantNotes,
+  createLiveViewing,
+  endViewingAndWait,
+  STORAGE_QUESTION,
+} from '../fixtures/reports.js';
+import { openLobby } from '../support/browser/calls.js';
+import { captureScreen } from '../support/browser/captureScreen.js';
+import { expect, test } from '../support/browser/test.js';
+import { createTestUser } from '../support/users.js';
+
+const LONG_TITLE =
+  'A wonderfully bright Victorian maisonette with a roof terrace and a small garden';
+const QUESTIONS = [
+  STORAGE_QUESTION,
+  { ...STORAGE_QUESTION, id: 'moveIn', text: 'Could you move in by 31 January?', order: 1 },
+  { ...STORAGE_QUESTION, id: 'changes', text: 'What would you change?', type: 'text', order: 2 },
+];
+const COMMENTS = [
+  { category: 'space', sentiment: 'positive', text: 'Room for a six-seat table' },
+  { category: 'condition', sentiment: 'concern', text: 'Worktop is worn beside the sink' },
+  { category: 'light', sentiment: 'positive', text: 'Bright even with the lamps off' },
+  { category: 'noise', sentiment: 'concern', text: 'Some traffic in the front bedroom' },
+  { category: 'amenities', sentiment: 'positive', text: 'Dishwasher and washer are included' },
+];
+const HOMES = [
+  { home: 'mews', title: 'Mews house with courtyard', rentAmount: 1850, rating: 4 },
+  {
+    home: 'loft',
+    title: 'Brick loft by the canal',
+    rentAmount: 345,
+    rentPeriod: 'week',
+    rating: 3,
+  },
+  { home: 'cottage', title: 'Garden cottage', rentAmount: 1720, bathrooms: 2, rating: 5 },
+  { home: 'townhouse', title: LONG_TITLE, rentAmount: 12500.5, bedrooms: 12 },
+  { home: 'riverside', title: 'Riverside flat', rentAmount: 1400, currencyCode: 'EUR', rating: 2 },
+];
+
+async function createHomeViewing(server, index, options) {
+  const { home, rating, ...propertyFields } = HOMES[index];
+  const photos = await Promise.all(
+    ['livingRoom', 'kitchen'].map(async (roomTag) => ({
+      roomTag,
+      bytes: await getSamplePhoto({ home, roomTag }),
+    })),
+  );
+  const fixture = await createLiveViewing(server, {
+    propertyFields: { ...propertyFields, photos },
+    startsAt: Date.now() - 28 * MINUTE_MS,
+    questions: index === 2 ? [STORAGE_QUESTION] : QUESTIONS,
+    ...options,
+  });
+  await addTenantNotes(server, fixture, {
+    comments: COMMENTS.slice(index),
+    screenshots: [{ bytes: await sharp(photos[1].bytes).resize(540, 960).toBuffer() }],
+    answers: { storage: index === 1 ? 'no' : 'yes', ...(index === 0 && { moveIn: 'yes' }) },
+    feedback: rating && { rating },
+  });
+  return fixture;
+}
+
+async function createHomeReport(server, index, options) {
+  const fixture = await createHomeViewing(server, index, options);
+  return { ...fixture, report: await endViewingAndWait(server, fixture) };
+}
+
+function updateReport(server, reportId, fields) {
+  return server.firestore.doc(`reports/${reportId}`).update(fields);
+}
+
+function getButton(page, name) {
+  return page.getByRole('button', { name }).last();
+}
+
+async function captureWhenVisible(page, name, text) {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureScreen(page, `reports-${name}`);
+}
+
+test('empty tab', async ({ server, openPhone }) => {
+  const { page } = await openPhone(await createTestUser(server, { role: 'tenant' }));
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await captureWhenVisible(page, 'empty', 'No reports yet');
+});
+
+test('tab and Compare', async ({ server, openPhone }) => {
+  const { tenant, host } = await createHomeReport(server, 0);
+  for (const index of [1, 2, 3, 4]) {
+    const { reportId } = await createHomeReport(server, index, { tenant, host });
+    const failure = index === 4 && { state: 'failed', pdfKey: null, summaryJson: null };
+    await updateReport(server, reportId, {
+      viewedAt: new Date(Date.now() - index * DAY_MS),
+      endedAt: new Date(Date.now() - index * DAY_MS + 28 * MINUTE_MS),
+      ...failure,
+    });
+  }
+  const { page } = await openPhone(tenant);
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await captureWhenVisible(page, 'list', 'Lowest rent');
+
+  await getButton(page, 'Compare').click();
+  for (const name of [/Mews house/, /Brick loft/, /Garden cottage/]) {
+    await page.getByRole('checkbox', { name }).click();
+  }
+  await captureScreen(page, 'reports-selection');
+  await getButton(page, 'Compare 3 reports').click();
+  await captureWhenVisible(page, 'compare', 'Rent per month');
+
+  await getButton(page, 'Add or remove reports').click();
+  await page.getByRole('checkbox', { name: /Victorian/ }).click();
+  await captureScreen(page, 'reports-compare-sheet');
+  await getButton(page, 'Compare 4 reports').click();
+  await captureScreen(page, 'reports-compare-four');
+  await captureScreen(page, 'reports-compare-scrolled', {
+    beforeCapture: () => page.getByLabel(/Victorian.*move in/).scrollIntoViewIfNeeded(),
+  });
+
+  await getButton(page, /Open the report for A wonderfully/).click();
+  await captureWhenVisible(page, 'long-title', 'Page 1 of');
+});
+
+test("tenant's report", async ({ server, openPhone }) => {
+  const { tenant, host, report } = await createHomeReport(server, 0);
+  const phone = await openPhone(tenant);
+  const { page } = phone;
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await getButton(page, /Mews house/).click();
+  await captureWhenVisible(page, 'ready', 'Page 1 of');
+  await getButton(page, 'Next page').click();
+  await captureScreen(page, 'reports-second-page', {
+    beforeCapture: () => getButton(page, 'Next page').scrollIntoViewIfNeeded(),
+  });
+
+  await getButton(page, 'Full screen').click();
+  await captureScreen(page, 'reports-full-screen');
+  await getButton(page, 'Close').click();
+  await getButton(page, /Edit your answers/).click();
+  await captureWhenVisible(page, 'edit-answers', 'What would you change?');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, /Mews house/).click();
+
+  await updateReport(server, report.id, {
+    state: 'generating',
+    dueAt: new Date(Date.now() + HOUR_MS),
+  });
+  await captureWhenVisible(page, 'updating', 'Adding the latest changes');
+  const failure = { state: 'failed', failureCode: 'report-storage-unavailable', dueAt: null };
+  await updateReport(server, report.id, failure);
+  await captureWhenVisible(page, 'update-failed', 'We couldn’t update this report');
+  await updateReport(server, report.id, { state: 'generating', pdfKey: null, summaryJson: null });
+  await captureWhenVisible(page, 'preparing', 'Preparing the report');
+  await updateReport(server, report.id, failure);
+  await captureWhenVisible(page, 'failed', 'We couldn’t make this report');
+  await getButton(page, 'Retry').click();
+  await expect(page.getByText('Page 1 of')).toBeVisible();
+
+  await anonymizeReports(server, host.userId);
+  await expect(page.getByRole('heading', { name: 'Deleted property' })).toBeVisible();
+  await captureWhenVisible(page, 'deleted-landlord', 'Page 1 of');
+});
+
+test('report that was never opened, offline', async ({ server, openPhone }) => {
+  const phone = await openPhone((await createHomeReport(server, 0)).tenant);
+  await phone.page.getByRole('tab', { name: 'Reports' }).click();
+  await expect(phone.page.getByRole('img', { name: 'Rated 4 out of 5' }).last()).toBeVisible();
+  await phone.setOnline(false);
+  await getButton(phone.page, /Mews house/).click();
+  await captureWhenVisible(phone.page, 'offline', 'We couldn’t open the PDF');
+});
+
+test("host's reports", async ({ server, openPhone }) => {
+  const otherTenants = await Promise.all(
+    ['Ben Okafor', 'Maximiliana Featherstonehaugh-Cholmondeley of Great Snoring'].map(
+      (displayName) => createTestUser(server, { role: 'tenant', displayName }),
+    ),
+  );
+  const { host, viewing } = await createHomeViewing(server, 0, { otherTenants });
+  const phone = await openPhone(host);
+  await openLobby(phone);
+  await finishViewing(server, viewing.id);
+  await getButton(phone.page, /report/i).click();
+  await captureWhenVisible(phone.page, 'host-list', 'Reports by tenant');
+  await getButton(phone.page, /Anya Brandt/).click();
+  await captureWhenVisible(phone.page, 'host-report', 'Page 1 of');
+});
