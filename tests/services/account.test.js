@@ -81,7 +81,7 @@ test('a wrong password deletes nothing', async () => {
     password: 'wrong',
   });
 
-  await expect(deletion).rejects.toMatchObject({ code: 'auth/wrong-password' });
+  await expect(deletion).rejects.toMatchObject({ code: 'incorrect-password' });
   expect(await getProfile()).not.toHaveProperty('deletionRequestedAt');
 });
 

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { DELETION_CONFIRMATION } from '../../../functions/domain/account.js';
 import { DELETED_USER_NAME } from '../../../functions/domain/users.js';
 import { AppText } from '../../components/common/AppText.js';
@@ -22,12 +23,28 @@ const CONSEQUENCES = [
   },
   {
     icon: 'account-off-outline',
-    text: `Other people keep their own messages and reports, and see you as “${DELETED_USER_NAME}”.`,
+    text: `You appear as “${DELETED_USER_NAME}” in other people’s messages and reports, which they keep.`,
   },
 ];
 
+function ConsequenceList() {
+  return (
+    <View style={styles.consequences}>
+      {CONSEQUENCES.map(({ icon, text }) => (
+        <View key={icon} style={styles.consequence}>
+          <Icon name={icon} color={tones.red.text} />
+          <AppText variant="label" style={styles.consequenceText}>
+            {text}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export function DeleteDataSheet({ isVisible, onClose, onDismissed }) {
   const form = useDeletionForm();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   function closeSheet() {
     if (!form.isSubmitting) onClose();
@@ -57,16 +74,8 @@ export function DeleteDataSheet({ isVisible, onClose, onDismissed }) {
       onClose={closeSheet}
       onDismissed={onDismissed}
     >
-      <View style={styles.consequences}>
-        {CONSEQUENCES.map(({ icon, text }) => (
-          <View key={icon} style={styles.consequence}>
-            <Icon name={icon} color={tones.red.text} />
-            <AppText variant="label" style={styles.consequenceText}>
-              {text}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      {/* On a small phone the list would push the fields behind the keyboard. */}
+      {!isKeyboardVisible && <ConsequenceList />}
       <FormTextField
         control={form.control}
         name="confirmation"

@@ -82,7 +82,6 @@ export function EditProfileScreen({ navigation }) {
       />
       <ListCard>
         <ListRow
-          icon="email-outline"
           title="E-mail"
           subtitle={email}
           trailing={

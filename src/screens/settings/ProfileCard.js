@@ -13,7 +13,7 @@ export function ProfileCard({ profile, email, onEdit }) {
         <AppText variant="title" numberOfLines={2}>
           {profile.displayName}
         </AppText>
-        <AppText variant="label" color={colors.secondary} numberOfLines={2}>
+        <AppText variant="label" color={colors.secondary} numberOfLines={1} ellipsizeMode="middle">
           {email}
         </AppText>
       </View>

@@ -60,7 +60,7 @@ export function SettingsScreen({ navigation }) {
       </SettingsSection>
 
       <AppText variant="caption" align="center">
-        Porchlight {config.appVersion}
+        Porchlight · Version {config.appVersion}
       </AppText>
     </Screen>
   );

@@ -8,12 +8,8 @@ import { useSession } from '../../hooks/useSession.js';
 
 function describeUnsentItems(unsentCount) {
   if (unsentCount === 0) return 'Everything has now been sent, so nothing will be lost.';
-  const subject = formatCount(
-    unsentCount,
-    'message, note or upload hasn’t',
-    'messages, notes or uploads haven’t',
-  );
-  return `${subject} been sent yet. Signing out deletes anything unsent from this phone.`;
+  const subject = formatCount(unsentCount, 'item hasn’t', 'items haven’t');
+  return `${subject} been sent yet. Signing out deletes unsent messages, notes, uploads and property changes from this phone.`;
 }
 
 /** Signs out at once, unless that would discard something unsent. */

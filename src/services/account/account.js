@@ -1,7 +1,16 @@
 import { EmailAuthProvider, reauthenticateWithCredential } from 'firebase/auth';
 import { doc } from 'firebase/firestore';
+import { AppError } from '../../../functions/domain/errors.js';
 import { createStorageKey } from '../../../functions/domain/storageKeys.js';
 import { throwAppError } from '../core/errors.js';
+
+// Firebase reports the first code when a project has e-mail enumeration protection.
+const WRONG_PASSWORD_CODES = ['auth/invalid-credential', 'auth/wrong-password'];
+
+function throwPasswordError(error) {
+  if (!WRONG_PASSWORD_CODES.includes(error.code)) throwAppError(error);
+  throw new AppError('incorrect-password', error.message);
+}
 
 /** Each method needs the network, and rejects with an AppError. */
 export function createAccountService({
@@ -42,7 +51,7 @@ export function createAccountService({
     async deleteMyData({ confirmation, password }) {
       const user = auth.currentUser;
       const credential = EmailAuthProvider.credential(user.email, password);
-      await reauthenticateWithCredential(user, credential).catch(throwAppError);
+      await reauthenticateWithCredential(user, credential).catch(throwPasswordError);
       await callFunction('deleteMyData', { confirmation });
     },
   };

@@ -1,3 +1,4 @@
+import { getThumbnailKey } from '../../../domain/storageKeys.js';
 import { formatCount } from '../../../domain/text.js';
 import { MINUTE_MS } from '../../../domain/time.js';
 import { getRecord, listRecords } from '../../core/documents.js';
@@ -25,6 +26,8 @@ export const tenantReport = {
       paragraphs: [
         'Your comments, screenshots and answers are in one PDF, ready to share or to compare with other homes. You’ll find it under Reports.',
       ],
+      photo:
+        property.coverKey && (await context.objectStore.get(getThumbnailKey(property.coverKey))),
       details: [
         { label: 'Home', value: property.title },
         { label: 'Your rating', value: formatRating(summaryJson) },
