@@ -139,7 +139,9 @@ describe('documentCache', () => {
     expect(await readFile(new URL(uri))).toEqual(await context.objectStore.get(storageKey));
   });
 
-  test('rejects offline for a PDF that was never opened', async () => {
+  test('rejects offline for a PDF whose copy was removed', async () => {
+    await device.services.documentCache.getFileUri(storageKey);
+    await device.services.documentCache.removeFile(storageKey);
     await device.setOnline(false);
 
     await expect(device.services.documentCache.getFileUri(storageKey)).rejects.toMatchObject({

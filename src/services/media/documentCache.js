@@ -6,8 +6,12 @@ export function createDocumentCache({ adapters: { fileSystem }, userId, mediaSto
   const pendingLoads = new Map();
   let isCleared = false;
 
+  function getPath(storageKey) {
+    return `${directory}/${storageKey.replaceAll('/', '_')}.pdf`;
+  }
+
   async function loadFile(storageKey) {
-    const path = `${directory}/${storageKey.replaceAll('/', '_')}.pdf`;
+    const path = getPath(storageKey);
     const cachedUri = await fileSystem.getUri(path);
     if (cachedUri) return cachedUri;
 
@@ -28,6 +32,11 @@ export function createDocumentCache({ adapters: { fileSystem }, userId, mediaSto
         pendingLoads.set(storageKey, load);
       }
       return pendingLoads.get(storageKey);
+    },
+
+    /** Removes the device's copy, if it has one. */
+    removeFile(storageKey) {
+      return fileSystem.removeFile(getPath(storageKey));
     },
 
     clearDeviceData() {
