@@ -14,7 +14,7 @@ export function OfflineBanner({ isOnline, unsentCount }) {
       title="You’re offline"
       message={
         unsentCount > 0
-          ? `${formatCount(unsentCount, 'item')} waiting to be sent.`
+          ? `${formatCount(unsentCount, 'item is', 'items are')} only on this phone so far.`
           : 'Showing what’s saved on this phone.'
       }
       style={styles.banner}

@@ -8,6 +8,7 @@ const FIELD_BY_ERROR_CODE = {
   'auth/invalid-credential': 'password',
   'auth/user-not-found': 'password',
   'auth/wrong-password': 'password',
+  'incorrect-password': 'password',
   'auth/weak-password': 'password',
   'auth/password-does-not-meet-requirements': 'password',
 };
