@@ -30,7 +30,7 @@ export function LengthCounter({ text, maxLength }) {
       aria-live="polite"
       color={excessLength > 0 ? colors.danger : colors.secondary}
     >
-      {excessLength > 0 ? `Too long by ${excessLength}` : `${text.length} of ${maxLength}`}
+      {excessLength > 0 ? `${excessLength} over` : `${maxLength - text.length} left`}
     </AppText>
   );
 }

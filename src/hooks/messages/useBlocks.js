@@ -14,10 +14,7 @@ export function useBlock(member) {
 
   return {
     isBlocked: blocks.some(({ id }) => id === member.id),
-    block: useAction(async () => {
-      await safety.blockUser(member.id);
-      showToast(`${firstName} is blocked`);
-    }),
+    block: useAction(() => safety.blockUser(member.id)),
     unblock: useAction(async () => {
       await safety.unblockUser(member.id);
       showToast(`${firstName} is unblocked`);

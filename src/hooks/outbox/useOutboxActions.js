@@ -1,15 +1,22 @@
-import { useMemo } from 'react';
-import { showErrorToast } from '../../utils/toast.js';
+import { showErrorToast, showToast } from '../../utils/toast.js';
 import { useServices } from '../useServices.js';
 
 /** `retry(entryId)` and `discard(entryId)` for a record that was not sent. */
 export function useOutboxActions() {
   const { outbox } = useServices();
-  return useMemo(
-    () => ({
-      retry: (entryId) => outbox.retry(entryId).catch(showErrorToast),
-      discard: (entryId) => outbox.discard(entryId).catch(showErrorToast),
-    }),
-    [outbox],
-  );
+
+  async function discardWithUndo(entryId) {
+    const entry = outbox.getEntry(entryId);
+    if (!entry) return;
+    await outbox.discard(entryId);
+    showToast('Deleted', {
+      label: 'Undo',
+      onPress: () => outbox.restore(entry).catch(showErrorToast),
+    });
+  }
+
+  return {
+    retry: (entryId) => outbox.retry(entryId).catch(showErrorToast),
+    discard: (entryId) => discardWithUndo(entryId).catch(showErrorToast),
+  };
 }

@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { applyEntries, sortNewestFirst } from '../../utils/outboxRecords.js';
 import { useLiveQuery } from '../useLiveQuery.js';
-import { useOutboxActions } from './useOutboxActions.js';
+import { useServices } from '../useServices.js';
 
 /**
  * A history's state with its queued `entries` included in `data`, newest first, and `loadOlder`.
@@ -9,15 +9,15 @@ import { useOutboxActions } from './useOutboxActions.js';
  */
 export function useQueuedHistory(history, entries) {
   const query = useLiveQuery(history);
-  const { discard } = useOutboxActions();
+  const { outbox } = useServices();
 
   // A request can reach the server after the outbox has given up on it.
   useEffect(() => {
     entries
       .filter(({ status }) => status === 'failed')
       .filter(({ documentId }) => query.data?.some((record) => record.id === documentId))
-      .forEach(({ entryId }) => discard(entryId));
-  }, [entries, query.data, discard]);
+      .forEach(({ entryId }) => outbox.discard(entryId));
+  }, [entries, query.data, outbox]);
 
   return useMemo(() => {
     const data = sortNewestFirst(applyEntries(query.data ?? [], entries));

@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   focusedBox: { borderColor: colors.primary },
-  input: { maxHeight: 66, paddingHorizontal: spacing.md },
+  input: { maxHeight: 66, marginVertical: 2, paddingHorizontal: spacing.md },
   actions: {
     flexDirection: 'row',
     alignItems: 'center',

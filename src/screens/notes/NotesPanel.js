@@ -1,31 +1,12 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSession } from '../../hooks/useSession.js';
-import { spacing } from '../../theme/index.js';
 import { CapturesTab } from './CapturesTab.js';
 import { CommentsTab } from './CommentsTab.js';
 import { FeedbackBar } from './FeedbackBar.js';
-import { PanelMessage } from './PanelState.js';
 import { PanelTabs } from './PanelTabs.js';
 import { PropertyTab } from './PropertyTab.js';
-import { QuestionnaireForm } from './QuestionnaireForm.js';
-
-function QuestionsTab({ viewing }) {
-  if (viewing.questions.length === 0) {
-    return (
-      <PanelMessage
-        icon="clipboard-text-outline"
-        title="No questions for this home"
-        message="You can still comment and give your rating."
-      />
-    );
-  }
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.questions}>
-      <QuestionnaireForm viewing={viewing} />
-    </ScrollView>
-  );
-}
+import { QuestionsTab } from './QuestionsTab.js';
 
 const TENANT_TABS = [
   { key: 'comments', label: 'Comments', Content: CommentsTab },
@@ -55,5 +36,4 @@ export function NotesPanel({ viewing, activeTab, onTabChange }) {
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
-  questions: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
 });

@@ -16,14 +16,13 @@ function PropertyFacts({ property }) {
   const facts = [
     property.bedrooms === 0 ? 'Studio' : formatCount(property.bedrooms, 'bedroom'),
     formatCount(property.bathrooms, 'bathroom'),
-    property.addressText,
   ];
 
   return (
     <View>
       <AppText variant="h4">{formatRent(property)}</AppText>
       <AppText variant="label" color={colors.secondary}>
-        {facts.filter(Boolean).join(' · ')}
+        {[facts.join(' · '), property.addressText].filter(Boolean).join('\n')}
       </AppText>
     </View>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { canEditAnswers } from '../../../functions/domain/notes.js';
 import { MINUTE_MS } from '../../../functions/domain/time.js';
@@ -11,18 +11,29 @@ import { useNow } from '../../hooks/useNow.js';
 import { colors, spacing, textStyles } from '../../theme/index.js';
 import { PanelQueryState } from './PanelState.js';
 
-function QuestionField({ question, number, answer, isEditable, onSave }) {
+function QuestionField({ question, number, answer, isEditable, onSave, onTextFocusChange }) {
   const { retry } = useOutboxActions();
   // The saved value is trimmed and arrives a moment later, so the input keeps its own while focused.
   const [typedText, setTypedText] = useState(null);
+  const offsetRef = useRef(0);
+  const isText = question.type === 'text';
 
   function handleChange(value) {
-    if (question.type === 'text') setTypedText(value);
+    if (isText) setTypedText(value);
     onSave(question, value);
   }
 
+  function handleBlur() {
+    setTypedText(null);
+    onTextFocusChange?.(null);
+  }
+
   return (
-    <View style={styles.question}>
+    <View
+      onLayout={(event) => (offsetRef.current = event.nativeEvent.layout.y)}
+      onFocus={() => isText && onTextFocusChange?.(offsetRef.current)}
+      style={styles.question}
+    >
       <AppText variant="bodySmall" weight="semibold" color={colors.heading}>
         {number}. {question.text}
       </AppText>
@@ -31,7 +42,7 @@ function QuestionField({ question, number, answer, isEditable, onSave }) {
         value={typedText ?? answer?.value ?? ''}
         disabled={!isEditable}
         onChange={handleChange}
-        onBlur={() => setTypedText(null)}
+        onBlur={handleBlur}
       />
       <View style={styles.status}>
         {answer && (
@@ -46,8 +57,12 @@ function QuestionField({ question, number, answer, isEditable, onSave }) {
   );
 }
 
-/** The tenant's answers, saved as they are given. The parent scrolls it. */
-export function QuestionnaireForm({ viewing }) {
+/**
+ * The tenant's answers, saved as they are given. The parent scrolls it.
+ * @param {(offset: number|null) => void} [props.onTextFocusChange] Receives the vertical offset of
+ *   the question whose text input has focus, and null when it loses it.
+ */
+export function QuestionnaireForm({ viewing, onTextFocusChange }) {
   const { query, answersByQuestionId, saveAnswer } = useAnswers(viewing.id);
   const isEditable = canEditAnswers(viewing, useNow(MINUTE_MS));
   const { questions } = viewing;
@@ -68,6 +83,7 @@ export function QuestionnaireForm({ viewing }) {
               answer={answersByQuestionId[question.id]}
               isEditable={isEditable}
               onSave={saveAnswer}
+              onTextFocusChange={onTextFocusChange}
             />
           ))}
         </View>
@@ -78,6 +94,6 @@ export function QuestionnaireForm({ viewing }) {
 
 const styles = StyleSheet.create({
   summary: { marginBottom: spacing.md },
-  question: { gap: 6 },
+  question: { gap: 6, marginBottom: spacing.xs },
   status: { alignItems: 'flex-end', minHeight: textStyles.caption.lineHeight },
 });

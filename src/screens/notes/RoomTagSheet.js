@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { ROOM_LABELS, ROOM_TAGS } from '../../../functions/domain/rooms.js';
+import { ROOM_LABELS } from '../../../functions/domain/rooms.js';
 import { formatVideoOffset } from '../../../functions/domain/time.js';
 import { AppText } from '../../components/common/AppText.js';
 import { Button } from '../../components/common/Button.js';
-import { Chip } from '../../components/common/Chip.js';
 import { Sheet } from '../../components/common/Sheet.js';
 import { StoredImage } from '../../components/media/StoredImage.js';
+import { RoomChips } from '../../components/notes/RoomChips.js';
 import { useScreenshotActions } from '../../hooks/notes/useScreenshots.js';
 import { colors, radii, spacing } from '../../theme/index.js';
 
@@ -15,7 +15,7 @@ export function RoomTagSheet({ isVisible, screenshot, onClose }) {
   const { roomTag, storageKey, videoOffsetSec } = screenshot;
 
   function chooseRoom(chosenRoomTag) {
-    if (chosenRoomTag !== roomTag) tagScreenshot(screenshot, chosenRoomTag);
+    tagScreenshot(screenshot, chosenRoomTag);
     onClose();
   }
 
@@ -39,20 +39,11 @@ export function RoomTagSheet({ isVisible, screenshot, onClose }) {
             Captured at {formatVideoOffset(videoOffsetSec)}
           </AppText>
           <AppText variant="label" color={colors.secondary}>
-            The report sorts screenshots by room.
+            Reports group these by room.
           </AppText>
         </View>
       </View>
-      <View role="radiogroup" aria-label="Room" style={styles.rooms}>
-        {ROOM_TAGS.map((tag) => (
-          <Chip
-            key={tag}
-            label={ROOM_LABELS[tag]}
-            isSelected={tag === roomTag}
-            onPress={() => chooseRoom(tag)}
-          />
-        ))}
-      </View>
+      <RoomChips value={roomTag} onChoose={chooseRoom} />
     </Sheet>
   );
 }
@@ -61,5 +52,4 @@ const styles = StyleSheet.create({
   preview: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   image: { width: 96, height: 72, borderRadius: radii.control },
   text: { flex: 1 },
-  rooms: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -6,6 +6,8 @@ import { colors, spacing } from '../../theme/index.js';
 
 /** `actions` holds Button props; falsy entries are skipped. */
 export function UnsentNoteRow({ leading, caption, text, actions = [], onDelete }) {
+  const buttons = actions.filter(Boolean);
+
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
@@ -16,13 +18,15 @@ export function UnsentNoteRow({ leading, caption, text, actions = [], onDelete }
             {text}
           </AppText>
         </View>
-        {onDelete && (
-          <IconButton variant="plain" icon="trash-can-outline" label="Delete" onPress={onDelete} />
-        )}
+        <IconButton variant="plain" icon="trash-can-outline" label="Delete" onPress={onDelete} />
       </View>
-      {actions.filter(Boolean).map((action) => (
-        <Button key={action.label} variant="tint" isCompact {...action} />
-      ))}
+      {buttons.length > 0 && (
+        <View style={styles.buttons}>
+          {buttons.map((button) => (
+            <Button key={button.label} variant="tint" isCompact style={styles.button} {...button} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -31,4 +35,6 @@ const styles = StyleSheet.create({
   row: { gap: spacing.sm, padding: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
 });

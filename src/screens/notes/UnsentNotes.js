@@ -1,40 +1,56 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { MAX_RATING } from '../../../functions/domain/notes.js';
 import { ROOM_LABELS } from '../../../functions/domain/rooms.js';
 import { formatVideoOffset } from '../../../functions/domain/time.js';
 import { ListCard } from '../../components/common/Card.js';
+import { Dialog } from '../../components/common/Dialog.js';
 import { Notice } from '../../components/common/Notice.js';
 import { StoredImage } from '../../components/media/StoredImage.js';
 import { useScreenshotActions } from '../../hooks/notes/useScreenshots.js';
 import { useUnsentNotes } from '../../hooks/notes/useUnsentNotes.js';
 import { useOutboxActions } from '../../hooks/outbox/useOutboxActions.js';
 import { radii } from '../../theme/index.js';
+import { DELETE_PROMPT } from './ScreenshotActions.js';
 import { UnsentComment } from './UnsentComment.js';
 import { UnsentNoteRow } from './UnsentNoteRow.js';
 
 function UnsentScreenshot({ screenshot }) {
   const { saveToPhotos, retryScreenshot, deleteScreenshot } = useScreenshotActions();
+  const [isDeleting, setIsDeleting] = useState(false);
 
   return (
-    <UnsentNoteRow
-      leading={<StoredImage storageKey={screenshot.storageKey} style={styles.thumbnail} />}
-      caption={`Screenshot at ${formatVideoOffset(screenshot.videoOffsetSec)}`}
-      text={ROOM_LABELS[screenshot.roomTag] ?? 'No room'}
-      actions={[
-        screenshot.sendState === 'failed' && {
-          label: 'Retry',
-          icon: 'refresh',
-          onPress: () => retryScreenshot(screenshot),
-        },
-        {
-          label: 'Save to Photos',
-          icon: 'tray-arrow-down',
-          isBusy: saveToPhotos.isPending,
-          onPress: () => saveToPhotos.run(screenshot),
-        },
-      ]}
-      onDelete={() => deleteScreenshot(screenshot)}
-    />
+    <>
+      {' '}
+      <UnsentNoteRow
+        leading={<StoredImage storageKey={screenshot.storageKey} style={styles.thumbnail} />}
+        caption={`Screenshot at ${formatVideoOffset(screenshot.videoOffsetSec)}`}
+        text={ROOM_LABELS[screenshot.roomTag] ?? 'No room'}
+        actions={[
+          screenshot.sendState === 'failed' && {
+            label: 'Retry',
+            icon: 'refresh',
+            onPress: () => retryScreenshot(screenshot),
+          },
+          {
+            label: 'Save to Photos',
+            icon: 'tray-arrow-down',
+            isBusy: saveToPhotos.isPending,
+            onPress: () => saveToPhotos.run(screenshot),
+          },
+        ]}
+        onDelete={() => setIsDeleting(true)}
+      />
+      <Dialog
+        {...DELETE_PROMPT}
+        isVisible={isDeleting}
+        icon="trash-can-outline"
+        confirmLabel="Delete"
+        isDestructive
+        onConfirm={() => deleteScreenshot(screenshot)}
+        onCancel={() => setIsDeleting(false)}
+      />
+    </>
   );
 }
 

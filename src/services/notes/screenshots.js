@@ -89,9 +89,10 @@ export function createScreenshotService(dependencies) {
       return screenshot;
     },
 
-    tagScreenshot(screenshot, roomTag) {
+    async tagScreenshot(screenshot, roomTag) {
+      if (roomTag === screenshot.roomTag) return;
       const hasUpload = findUnsentEntry(screenshot.id)?.hasUpload ?? false;
-      return queueDocument({ ...screenshot, roomTag }, { operation: 'put', hasUpload });
+      await queueDocument({ ...screenshot, roomTag }, { operation: 'put', hasUpload });
     },
 
     async retryScreenshot({ id, storageKey }) {

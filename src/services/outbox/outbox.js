@@ -88,6 +88,10 @@ export function createOutbox({ storage, network, writeEntry, createId }) {
     if (state.isOnline) updateInBackground((entries) => entries.map(resetAttempts));
   }
 
+  function getEntry(entryId) {
+    return entryStore.getState().entries.find((entry) => entry.entryId === entryId);
+  }
+
   /** Resolves once `write` is stored on the device. It replaces a queued write of its document. */
   async function enqueue(write) {
     await entryStore.update((entries) => [
@@ -105,16 +109,24 @@ export function createOutbox({ storage, network, writeEntry, createId }) {
     getState: entryStore.getState,
     subscribe: entryStore.subscribe,
     unsent,
+    getEntry,
     enqueue,
 
     /** Queues a failed entry again, behind those that are sending. */
     async retry(entryId) {
-      const entry = entryStore.getState().entries.find((item) => item.entryId === entryId);
+      const entry = getEntry(entryId);
       if (entry?.status === 'failed') await enqueue(entry);
     },
 
     discard(entryId) {
       return entryStore.update((entries) => entries.filter((entry) => entry.entryId !== entryId));
+    },
+
+    /** Undoes the `discard` of a failed or refused entry, unless a newer write has replaced it. */
+    restore(entry) {
+      return entryStore.update((entries) =>
+        entries.some((other) => isSameDocument(other, entry)) ? entries : [...entries, entry],
+      );
     },
 
     start() {

@@ -128,7 +128,7 @@ describe('failing', () => {
     expect(listDocumentIds()).toEqual(['b']);
   });
 
-  test('does not restore a discarded entry', async () => {
+  test('forgets a discarded entry across a restart', async () => {
     const { entryId } = await enqueueFailedMessage('a');
 
     await harness.outbox.discard(entryId);
@@ -136,6 +136,15 @@ describe('failing', () => {
     await advanceTime();
 
     expect(harness.listStatuses()).toEqual([]);
+  });
+
+  test('undoes a discard without sending the entry', async () => {
+    const entry = await enqueueFailedMessage('a');
+    await harness.outbox.discard(entry.entryId);
+
+    await harness.outbox.restore(entry);
+
+    expect(harness.listStatuses()).toEqual(['failed']);
   });
 
   test('keeps a denied entry across a restart and never retries it', async () => {
