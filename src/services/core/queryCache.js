@@ -1,6 +1,10 @@
 import { onSnapshot } from 'firebase/firestore';
 import { toRecord } from '../../../functions/domain/records.js';
+import { createBoundedStorage } from './boundedStorage.js';
 import { createLiveQuery } from './liveQuery.js';
+
+// Android's AsyncStorage holds 6 MB and reads no row over 2 MB; drafts and queues need the rest.
+const CACHE_LIMITS = { maxTotalLength: 3_000_000, maxValueLength: 1_000_000 };
 
 /**
  * Live Firestore results, mirrored into device storage. One `cacheKey` has one LiveQuery and at
@@ -8,11 +12,12 @@ import { createLiveQuery } from './liveQuery.js';
  */
 export function createQueryCache({ storage, network }) {
   const liveQueries = new Map();
+  const cacheStorage = createBoundedStorage(storage, CACHE_LIMITS);
 
   function getLiveQuery(cacheKey, target, readSnapshot) {
     if (!liveQueries.has(cacheKey)) {
       const liveQuery = createLiveQuery({
-        storage,
+        storage: cacheStorage,
         network,
         storageKey: `query:${cacheKey}`,
         readSnapshot,
