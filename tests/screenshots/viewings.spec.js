@@ -80,6 +80,9 @@ test('schedule form', async ({ server, openPhone }) => {
   await page.getByRole('radio', { name: /Mews house/ }).click();
   await page.getByRole('textbox').fill('anya.brandt@example.com, joel.varley@example.com');
   await captureScreen(page, 'viewings-schedule');
+  await getButton(page, /^Date,/).click();
+  await captureScreen(page, 'viewings-schedule-date');
+  await getButton(page, 'Done').click();
   await pickStartTime(page, { date: format(startsAt, 'yyyy-MM-dd'), time: '13:00' });
   await expect(page.getByText('This overlaps another viewing')).toBeVisible();
   await captureScreen(page, 'viewings-schedule-overlap');
@@ -143,6 +146,30 @@ test('invite links before verification', async ({ server, openPhone }) => {
   await phone.openLink(link);
   await expect(getButton(phone.page, 'Verify e-mail to accept')).toBeVisible();
   await captureScreen(phone.page, 'viewings-invite-unverified');
+});
+
+test('loading and history only', async ({ server, openPhone }) => {
+  const host = await createTestUser(server);
+  const property = await createSampleHome(server, { home: 'mews', ownerId: host.userId });
+  const { invites } = await createViewing(server, {
+    hostId: host.userId,
+    property,
+    status: 'ended',
+    invites: [{ email: createUniqueEmail() }],
+  });
+  const { page } = await openPhone(host);
+  await openViewingsTab(page);
+  await expect(page.getByText('Nothing coming up')).toBeVisible();
+  await captureScreen(page, 'viewings-host-history-only');
+
+  const visitor = await openPhone(null);
+  await visitor.page.route('**/getInvitePreview', () => {});
+  await visitor.openLink(getInviteLink(server, invites[0].id));
+  await captureScreen(visitor.page, 'viewings-invite-loading');
+  await visitor.setOnline(false);
+  await visitor.openLink(getInviteLink(server, 'another-invite'));
+  await expect(getButton(visitor.page, 'Retry')).toBeVisible();
+  await captureScreen(visitor.page, 'viewings-invite-offline');
 });
 
 test('invalid invite link', async ({ server, openPhone, allowFailedRequests }) => {
