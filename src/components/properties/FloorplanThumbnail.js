@@ -5,13 +5,9 @@ import { FloorplanPreview } from '../media/FloorplanPreview.js';
 export const FLOORPLAN_THUMBNAIL_SIZE = 52;
 
 /** `floorplan` is a media record or a draft item. */
-export function FloorplanThumbnail({ floorplan: { storageKey, localFile }, style }) {
+export function FloorplanThumbnail({ floorplan: { storageKey, localFile } }) {
   return (
-    <FloorplanPreview
-      storageKey={storageKey}
-      localFile={localFile}
-      style={[styles.thumbnail, style]}
-    />
+    <FloorplanPreview storageKey={storageKey} localFile={localFile} style={styles.thumbnail} />
   );
 }
 

@@ -62,7 +62,7 @@ export function PropertiesScreen({ navigation }) {
       </QueryState>
       <ActionSheet
         isVisible={isResumeSheetVisible}
-        title="You have an unfinished property"
+        title="Unfinished property"
         onClose={() => setIsResumeSheetVisible(false)}
         actions={[
           unfinishedEntry && {

@@ -1,16 +1,17 @@
-import { doc, getDocsFromServer, serverTimestamp } from 'firebase/firestore';
+import { doc, getDocFromServer, getDocsFromServer, serverTimestamp } from 'firebase/firestore';
 import { planSave } from '../../../functions/domain/propertySaves.js';
 import { toRecord } from '../../../functions/domain/records.js';
+import { throwAppError } from '../core/errors.js';
 import { createMediaQuery } from './properties.js';
 
 /**
  * Writes the property and all its media documents atomically, and resolves to the property's
  * fields. Every local file of `draft` must have a result in `uploads`.
  */
-export function commitDraft({ firestore, commitWrites, userId }, draft, uploads) {
+export async function commitDraft({ firestore, commitWrites, userId }, draft, uploads) {
   const propertyReference = doc(firestore, 'properties', draft.propertyId);
 
-  return commitWrites(async (transaction) => {
+  const savedFields = await commitWrites(async (transaction) => {
     const storedProperty = toRecord(await transaction.get(propertyReference));
     // A transaction cannot query, but every save updates the property, which it has read.
     const mediaSnapshot =
@@ -32,4 +33,9 @@ export function commitDraft({ firestore, commitWrites, userId }, draft, uploads)
     for (const mediaId of deletedMediaIds) transaction.delete(doc(firestore, 'media', mediaId));
     return propertyFields;
   });
+
+  // A transaction bypasses the listeners. This read returns once they have caught up, so that no
+  // screen shows the old property, or none, between the end of the draft and the next snapshot.
+  await getDocFromServer(propertyReference).catch(throwAppError);
+  return savedFields;
 }

@@ -5,6 +5,9 @@ import { createPropertyDraftService } from './propertyDrafts.js';
 export function createPropertyServices(dependencies) {
   return {
     properties: createPropertyService(dependencies),
-    propertyDrafts: createPropertyDraftService({ ...dependencies, commitDraft: (draft, uploads) => commitDraft(dependencies, draft, uploads) }),
+    propertyDrafts: createPropertyDraftService({
+      ...dependencies,
+      commitDraft: (draft, uploads) => commitDraft(dependencies, draft, uploads),
+    }),
   };
 }

@@ -9,7 +9,10 @@ const TRANSIENT_ERROR_CODES = ['network', 'aborted', 'failed-precondition'];
  * once all of them are uploaded. It keeps no progress of its own, but derives the next step from
  * the stored drafts and the upload queue, so a restart continues where the app stopped.
  */
-export function createSaveRunner({ uploadQueue, network, commitDraft }, { draftStore, onCommitted }) {
+export function createSaveRunner(
+  { uploadQueue, network, commitDraft },
+  { draftStore, onCommitted },
+) {
   const commits = new Map();
   const enqueuingKeys = new Set();
   let unsubscribers = [];

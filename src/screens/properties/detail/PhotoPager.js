@@ -19,7 +19,7 @@ export function PhotoPager({ photos, onOpenPhoto }) {
 
   if (photos.length === 0) {
     return (
-      <View style={[pageSize, styles.placeholder]}>
+      <View style={styles.placeholder}>
         <Icon name="image-outline" size={40} color={colors.secondaryOnDark} />
         <AppText color={colors.secondaryOnDark}>No photos yet</AppText>
       </View>
@@ -42,7 +42,9 @@ export function PhotoPager({ photos, onOpenPhoto }) {
             aria-label={`Open photo ${index + 1} of ${photos.length}`}
             onPress={() => onOpenPhoto(index)}
           >
-            <StoredImage storageKey={item.storageKey} variant="display" style={pageSize} />
+            {/* The thumbnail is usually cached, so it shows first, and also offline. */}
+            <StoredImage storageKey={item.storageKey} style={pageSize} />
+            <StoredImage storageKey={item.storageKey} variant="display" style={styles.display} />
           </PressableArea>
         )}
         onScroll={({ nativeEvent }) =>
@@ -66,7 +68,9 @@ export function PhotoPager({ photos, onOpenPhoto }) {
 }
 
 const styles = StyleSheet.create({
+  display: { position: 'absolute', inset: 0, backgroundColor: colors.transparent },
   placeholder: {
+    height: 220,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,

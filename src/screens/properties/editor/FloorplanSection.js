@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { formatCount } from '../../../../functions/domain/text.js';
 import { ActionSheet } from '../../../components/common/ActionSheet.js';
 import { ListCard } from '../../../components/common/Card.js';
+import { PressableArea } from '../../../components/common/PressableArea.js';
 import { FloorplanThumbnail } from '../../../components/properties/FloorplanThumbnail.js';
 import { useDraftItems } from '../../../hooks/properties/useDraftItems.js';
 import { useItemUpload } from '../../../hooks/properties/useItemUpload.js';
@@ -12,14 +14,22 @@ import { listMoveActions, useItemSheet } from './itemSheets.js';
 import { MediaRow } from './MediaRow.js';
 import { MediaSection } from './MediaSection.js';
 
-function FloorplanRow({ floorplan, onRename, onOpenMenu, onRemove }) {
+function FloorplanRow({ floorplan, onView, onRename, onOpenMenu, onRemove }) {
   const upload = useItemUpload(floorplan);
   const pageText = upload.pageCount ? `${formatCount(upload.pageCount, 'page')} · ` : '';
 
   return (
     <MediaRow
       label={floorplan.name}
-      leading={<FloorplanThumbnail floorplan={floorplan} style={styles.thumbnail} />}
+      leading={
+        <PressableArea
+          aria-label={`View ${floorplan.name}`}
+          onPress={onView}
+          style={styles.thumbnail}
+        >
+          <FloorplanThumbnail floorplan={floorplan} />
+        </PressableArea>
+      }
       title={{ text: floorplan.name, label: `Rename ${floorplan.name}`, onPress: onRename }}
       detail={pageText + formatFileSize(floorplan.sizeBytes)}
       upload={upload}
@@ -30,6 +40,7 @@ function FloorplanRow({ floorplan, onRename, onOpenMenu, onRemove }) {
 }
 
 export function FloorplanSection({ draft, importState }) {
+  const navigation = useNavigation();
   const editor = useDraftItems(draft, 'floorplan');
   const menu = useItemSheet();
   const nameSheet = useItemSheet();
@@ -53,6 +64,9 @@ export function FloorplanSection({ draft, importState }) {
             <FloorplanRow
               key={floorplan.id}
               floorplan={floorplan}
+              onView={() =>
+                navigation.navigate('FloorplanViewer', { title: draft.values.title, floorplan })
+              }
               onRename={() => nameSheet.open(floorplan)}
               onOpenMenu={() => menu.open(floorplan, index)}
               onRemove={() => editor.removeItem(floorplan)}

@@ -65,7 +65,9 @@ export function MediaRow({ label, leading, title, detail, upload, onOpenMenu, on
             >
               {title.text}
             </AppText>
-            {title.icon ? <Icon name={title.icon} size={18} color={title.color} /> : null}
+            {title.icon && !hasFailed ? (
+              <Icon name={title.icon} size={18} color={title.color} />
+            ) : null}
           </PressableArea>
           <UploadStatus label={label} upload={upload} detail={detail} />
         </View>

@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollViewContainer } from 'react-native-reorderable-list';
 import { Screen } from '../../../components/common/Screen.js';
@@ -13,17 +14,28 @@ import { PhotoSection } from './PhotoSection.js';
 import { SaveBar } from './SaveBar.js';
 import { useScrollToField } from './useScrollToField.js';
 
+/** Leaves for Property detail after the save, but not from under a screen that is on top. */
+function useDetailAfterSave(propertyId) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const [isSaved, setIsSaved] = useState(false);
+
+  useSaveListener((save) => {
+    if (save.propertyId === propertyId) setIsSaved(true);
+  });
+  useEffect(() => {
+    // popTo replaces the editor when the stack has no such screen.
+    if (isSaved && isFocused) navigation.popTo('PropertyDetail', { propertyId });
+  }, [isSaved, isFocused, navigation, propertyId]);
+}
+
 export function PropertyEditor({ initialDraft }) {
   const navigation = useNavigation();
   const { draft, importState, storageError, discardDraft } = useOpenDraft(initialDraft);
   const { scrollRef, contentRef, registerField, scrollToFirstField } = useScrollToField();
   const form = usePropertyForm(draft, scrollToFirstField);
   const closeEditor = () => navigation.goBack();
-
-  // popTo returns to the property's detail screen, or replaces the editor if there is none.
-  useSaveListener(({ propertyId }) => {
-    if (propertyId === draft.propertyId) navigation.popTo('PropertyDetail', { propertyId });
-  });
+  useDetailAfterSave(draft.propertyId);
 
   return (
     <Screen

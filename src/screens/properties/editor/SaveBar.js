@@ -27,7 +27,7 @@ function getFailureMessage(draft, { failedCount, canRetry }) {
   const files = formatCount(failedCount, 'file');
   const pronoun = failedCount === 1 ? 'it' : 'them';
   return canRetry
-    ? `${files} didn’t upload. Retry, or remove ${pronoun} to finish.`
+    ? `${files} didn’t upload. Retry or remove ${pronoun}.`
     : `${files} can’t be used. Remove ${pronoun} to finish.`;
 }
 
@@ -83,7 +83,7 @@ export function SaveBar({ draft, isImporting, onSave, onStop, onClose }) {
         <>
           <View style={styles.progressText}>
             <AppText variant="caption" style={styles.primary}>
-              You can leave. Uploads carry on.
+              Uploads continue if you close this screen.
             </AppText>
             <AppText variant="caption" weight="medium">
               {Math.floor(progress * 100)}%

@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { Keyboard } from 'react-native';
+import { spacing } from '../../../theme/index.js';
 
 /**
  * Scrolls a form to the topmost of some fields. `scrollRef` goes on the scroll view, `contentRef`
@@ -24,10 +25,11 @@ export function useScrollToField() {
       fieldViewsRef.current[name] = view;
     },
 
-    async scrollToFirstField(names) {
+    scrollToFirstField(names) {
       Keyboard.dismiss();
-      const offsets = await Promise.all(names.map(measureOffset));
-      scrollRef.current?.scrollTo({ y: Math.min(...offsets) });
+      Promise.all(names.map(measureOffset)).then((offsets) =>
+        scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(...offsets) - spacing.lg) }),
+      );
     },
   };
 }

@@ -28,17 +28,21 @@ function RoomFact({ icon, label }) {
   );
 }
 
-function CardCover({ property, localFile }) {
+function CardCover({ property, deviceDraft }) {
   const hasPhoto = property.photoCount > 0;
 
   return (
     <View>
       <StoredImage
         storageKey={property.coverKey}
-        localFile={localFile}
+        localFile={deviceDraft && listItems(deviceDraft, 'photo')[0]?.localFile}
         style={hasPhoto ? styles.cover : styles.emptyCover}
       />
-      <PropertyStatusBadge status={property.status} style={styles.statusBadge} />
+      {deviceDraft?.save?.status === 'active' ? (
+        <Badge tone="blue" label="Publishing" style={styles.statusBadge} />
+      ) : (
+        <PropertyStatusBadge status={property.status} style={styles.statusBadge} />
+      )}
       <View
         aria-label={formatCount(property.photoCount, 'photo')}
         role="img"
@@ -64,10 +68,7 @@ export const PropertyCard = memo(function PropertyCard({ property, draft, isStor
       <PressableArea
         onPress={() => navigation.navigate(isStored ? 'PropertyDetail' : 'PropertyEditor', params)}
       >
-        <CardCover
-          property={property}
-          localFile={isStored ? null : listItems(draft, 'photo')[0]?.localFile}
-        />
+        <CardCover property={property} deviceDraft={isStored ? null : draft} />
         <View style={styles.body}>
           <View style={styles.facts}>
             {property.rentAmount === null ? (

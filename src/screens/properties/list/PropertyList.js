@@ -81,7 +81,7 @@ export function PropertyList({ entries, onRefresh }) {
         <EmptyState
           icon={isSearching ? 'home-search-outline' : 'home-outline'}
           title={isSearching ? 'No matching properties' : EMPTY_FILTER_TITLES[filter]}
-          message={isSearching ? 'Try another word from the title or address.' : null}
+          message={isSearching ? 'Try a different word.' : null}
           action={{ label: 'Show all properties', variant: 'tint', onPress: showAll }}
         />
       }
@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
   header: { gap: spacing.md },
   filterScroller: { marginHorizontal: -spacing.gutter },
   filters: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  filter: { flexGrow: 1 },
+  filter: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });
