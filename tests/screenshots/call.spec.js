@@ -111,8 +111,11 @@ test('a viewing from Start to End', async ({ server, openPhone }) => {
   await createComment(server, { viewingId, authorId: tenant.user.userId });
   const reply = { sentiment: 'neutral', text: 'It’s being replaced this month' };
   await createComment(server, { viewingId, authorId: host.user.userId, ...reply });
-  await captureWithText(tenant, reply.text, 'live-tenant');
-  await captureWithText(host, reply.text, 'live-host');
+  // Together, because comments leave the video after a while.
+  await Promise.all([
+    captureWithText(tenant, reply.text, 'live-tenant'),
+    captureWithText(host, reply.text, 'live-host'),
+  ]);
   await secondTenant.close();
   await pressButton(tenant, 'Comment');
   await captureWithText(tenant, 'Questions', 'live-tenant-panel');

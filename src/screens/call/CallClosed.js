@@ -4,29 +4,29 @@ import { ScreenHeader } from '../../components/common/ScreenHeader.js';
 
 const CLOSED_STATES = {
   inviteOnly: {
-    icon: 'lock-outline',
+    illustration: 'locked',
     title: 'This viewing is invite-only',
     message: 'Accept your invitation first, or ask the landlord for one.',
   },
   removed: {
-    icon: 'account-remove-outline',
+    illustration: 'locked',
     title: 'You’re no longer in this viewing',
     message: 'The landlord withdrew your invitation. Your camera and microphone are off.',
   },
   replaced: {
-    icon: 'cellphone-link',
+    illustration: 'viewings',
     title: 'You joined on another device',
-    message: 'The viewing carries on there. This phone’s camera and microphone are off.',
+    message: 'The viewing carries on there. The camera and microphone here are off.',
   },
   ended: {
-    icon: 'flag-checkered',
+    illustration: 'reports',
     title: 'This viewing has ended',
     message: 'Everyone who joined gets a report.',
   },
   cancelled: {
-    icon: 'calendar-remove-outline',
+    illustration: 'cancelled',
     title: 'This viewing was cancelled',
-    message: 'It won’t go ahead. New invitations appear under Viewings.',
+    message: 'It won’t go ahead, so there’s nothing to join.',
   },
 };
 
@@ -35,15 +35,8 @@ export function CallClosed({ reason, action, onBack }) {
   const backAction = { label: 'Done', onPress: onBack };
 
   return (
-    <Screen
-      isDark
-      header={
-        <ScreenHeader isDark onClose={onBack}>
-          {false}
-        </ScreenHeader>
-      }
-    >
-      <EmptyState isDark {...CLOSED_STATES[reason]} action={action ?? backAction} />
+    <Screen header={<ScreenHeader onClose={onBack}>{false}</ScreenHeader>}>
+      <EmptyState {...CLOSED_STATES[reason]} action={action ?? backAction} />
     </Screen>
   );
 }

@@ -2,21 +2,27 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText.js';
 import { Icon } from '../../components/common/Icon.js';
 import { PressableArea } from '../../components/common/PressableArea.js';
-import { colors, opacities, radii, sizes, spacing } from '../../theme/index.js';
+import { colors, opacities, radii, sizes, spacing, tones } from '../../theme/index.js';
 
 const SHUTTER_SIZE = 62;
+/** Five captions have to fit across a 360 dp screen. */
+const CAPTION_MAX_FONT_SCALE = 1.1;
+const VARIANTS = {
+  plain: { fill: colors.controlOnDark, text: colors.onDark },
+  alert: tones.red,
+  shutter: { fill: colors.card, text: colors.navy },
+};
 
-/** A round button above its caption. `isOff` inverts it; `isShutter` is the main action's look. */
+/** A round button above its caption. `variant` is a key of VARIANTS. */
 export function CallControl({
   icon,
   caption,
   label = caption,
-  isOff = false,
-  isShutter = false,
+  variant = 'plain',
   disabled = false,
   onPress,
 }) {
-  const isLight = isOff || isShutter;
+  const { fill, text } = VARIANTS[variant];
 
   return (
     <PressableArea
@@ -25,12 +31,17 @@ export function CallControl({
       onPress={onPress}
       style={[styles.control, disabled && styles.disabled]}
     >
-      <View style={[styles.ring, isShutter && styles.shutterRing]}>
-        <View style={[styles.circle, isLight && styles.lightCircle]}>
-          <Icon name={icon} size={24} color={isLight ? colors.navy : colors.onDark} />
+      <View style={[styles.ring, variant === 'shutter' && styles.shutterRing]}>
+        <View style={[styles.circle, { backgroundColor: fill }]}>
+          <Icon name={icon} size={24} color={text} />
         </View>
       </View>
-      <AppText variant="caption" weight="medium" color={colors.onDark} maxFontSizeMultiplier={1.1}>
+      <AppText
+        variant="caption"
+        weight="medium"
+        color={colors.onDark}
+        maxFontSizeMultiplier={CAPTION_MAX_FONT_SCALE}
+      >
         {caption}
       </AppText>
     </PressableArea>
@@ -42,7 +53,7 @@ export function MuteControl({ media }) {
     <CallControl
       icon={media.isMuted ? 'microphone-off' : 'microphone-outline'}
       caption={media.isMuted ? 'Unmute' : 'Mute'}
-      isOff={media.isMuted}
+      variant={media.isMuted ? 'alert' : 'plain'}
       onPress={media.toggleMute}
     />
   );
@@ -54,7 +65,6 @@ export function CameraControl({ media }) {
       icon={media.isCameraOn ? 'video-outline' : 'video-off-outline'}
       caption="Camera"
       label={media.isCameraOn ? 'Turn camera off' : 'Turn camera on'}
-      isOff={!media.isCameraOn}
       onPress={media.toggleCamera}
     />
   );
@@ -89,7 +99,5 @@ const styles = StyleSheet.create({
     width: sizes.control,
     height: sizes.control,
     borderRadius: radii.pill,
-    backgroundColor: colors.controlOnDark,
   },
-  lightCircle: { backgroundColor: colors.card },
 });

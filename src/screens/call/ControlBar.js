@@ -42,7 +42,7 @@ export function ControlBar({ media, screenshot, onOpenPanel, children }) {
         <MuteControl media={media} />
         <CameraControl media={media} />
         <CallControl
-          isShutter
+          variant="shutter"
           icon="camera-outline"
           caption="Screenshot"
           disabled={screenshot.isCapturing}

@@ -36,7 +36,7 @@ function getNotice({ isOnline, joinError, wasDisconnected, openingTime }) {
     return { tone: 'red', icon: 'alert-circle-outline', message: getErrorMessage(joinError) };
   }
   if (!wasDisconnected) return null;
-  const message = 'The viewing is still live, and your notes are safe.';
+  const message = 'The viewing is still live.';
   return { tone: 'amber', icon: 'wifi-off', title: 'Your connection dropped', message };
 }
 

@@ -1,7 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText.js';
 import { Icon } from '../../components/common/Icon.js';
-import { Avatar } from '../../components/users/Avatar.js';
 import { colors, radii, spacing } from '../../theme/index.js';
 import { StreamVideo } from './StreamVideo.js';
 
@@ -32,55 +31,53 @@ function NameTag({ participant, style }) {
 }
 
 export function VideoTile({ participant, videoLabel, isMirrored, style }) {
-  const { firstName, linkStatus, videoStream } = participant;
-
   return (
     <View style={[styles.tile, style]}>
-      {videoStream && linkStatus === 'connected' ? (
-        <StreamVideo
-          aria-label={videoLabel}
-          stream={videoStream}
-          isMirrored={isMirrored}
-          isOverlay
-        />
-      ) : (
-        <Avatar person={{ displayName: firstName }} style={styles.avatar} />
-      )}
+      <StreamVideo
+        aria-label={videoLabel}
+        stream={participant.videoStream}
+        isMirrored={isMirrored}
+        isOverlay
+      />
       <NameTag participant={participant} style={styles.tileName} />
     </View>
   );
 }
 
-/** The host sees a tile for each tenant. Tenants never see each other, so they get names only. */
-export function TenantStrip({ tenants, hasTiles }) {
+function hasVideo({ videoStream, linkStatus }) {
+  return videoStream !== null && linkStatus === 'connected';
+}
+
+/** A tile for each tenant whose camera reaches this device, then the names of the others. */
+export function TenantStrip({ tenants }) {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      tabIndex={0}
       role="group"
       aria-label="Tenants in this viewing"
       style={styles.strip}
       contentContainerStyle={styles.stripContent}
     >
-      {tenants.map((tenant) =>
-        hasTiles ? (
-          <VideoTile
-            key={tenant.userId}
-            participant={tenant}
-            videoLabel={`${tenant.firstName}’s camera`}
-          />
-        ) : (
+      {tenants.filter(hasVideo).map((tenant) => (
+        <VideoTile
+          key={tenant.userId}
+          participant={tenant}
+          videoLabel={`${tenant.firstName}’s camera`}
+        />
+      ))}
+      {tenants
+        .filter((tenant) => !hasVideo(tenant))
+        .map((tenant) => (
           <NameTag key={tenant.userId} participant={tenant} style={styles.pill} />
-        ),
-      )}
+        ))}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, alignSelf: 'stretch' },
-  stripContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  stripContent: { alignItems: 'flex-start', gap: spacing.sm, paddingHorizontal: spacing.gutter },
   tile: {
     justifyContent: 'flex-end',
     width: 80,
@@ -91,7 +88,6 @@ const styles = StyleSheet.create({
     borderColor: colors.onDark,
     backgroundColor: colors.navy,
   },
-  avatar: { position: 'absolute', top: spacing.lg, alignSelf: 'center' },
   nameTag: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -30,6 +30,7 @@ export function SlideUpPanel({ onClose, children }) {
 export function PanelShortcuts({ media, screenshot, onClose }) {
   return (
     <View style={styles.shortcuts}>
+      <IconButton variant="overlay" icon="chevron-down" label="Close panel" onPress={onClose} />
       <IconButton
         variant={media.isMuted ? 'outline' : 'overlay'}
         icon={media.isMuted ? 'microphone-off' : 'microphone-outline'}
@@ -42,13 +43,6 @@ export function PanelShortcuts({ media, screenshot, onClose }) {
         label="Screenshot"
         disabled={screenshot.isCapturing}
         onPress={() => screenshot.capture()}
-      />
-      <IconButton
-        variant="overlay"
-        icon="chevron-down"
-        label="Close panel"
-        style={styles.close}
-        onPress={onClose}
       />
     </View>
   );
@@ -63,5 +57,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   shortcuts: { flexDirection: 'row', gap: spacing.sm },
-  close: { marginLeft: 'auto' },
 });

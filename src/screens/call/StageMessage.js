@@ -1,10 +1,12 @@
+import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText.js';
 import { Icon } from '../../components/common/Icon.js';
 import { colors, radii, spacing } from '../../theme/index.js';
 
-/** `isCompact` is a single line, for the strip of video above the open panel. */
-export function StageMessage({ icon, title, message, isCompact }) {
+const CARD_HEIGHT = 200;
+
+function MessageCard({ icon, title, message, isCompact }) {
   return (
     <View role="status" aria-live="polite" style={[styles.card, isCompact && styles.compact]}>
       {icon ? (
@@ -31,7 +33,22 @@ export function StageMessage({ icon, title, message, isCompact }) {
   );
 }
 
+/** Centred in the space that is left on the stage, as a single line when that space is low. */
+export function StageMessage(message) {
+  const [isCompact, setIsCompact] = useState(false);
+
+  return (
+    <View
+      style={styles.area}
+      onLayout={({ nativeEvent }) => setIsCompact(nativeEvent.layout.height < CARD_HEIGHT)}
+    >
+      <MessageCard {...message} isCompact={isCompact} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  area: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.gutter },
   card: {
     alignItems: 'center',
     alignSelf: 'center',

@@ -1,8 +1,8 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { MINUTE_MS } from '../../../functions/domain/time.js';
 import { getFirstName } from '../../../functions/domain/users.js';
 import { getLobbyOpensAt } from '../../../functions/domain/viewings.js';
 import { formatDate, formatDay, formatTime } from '../../utils/dates.js';
-import { isSameDay } from 'date-fns/isSameDay';
 
 const COUNTDOWN_MAX_MIN = 60;
 

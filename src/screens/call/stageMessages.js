@@ -2,7 +2,7 @@ const KEEP_WORKING = 'You can keep commenting and answering questions.';
 
 const RECONNECTING = {
   title: 'Reconnecting…',
-  message: 'Your notes are kept, and sent once you’re back.',
+  message: 'Anything you add now is sent once you’re back.',
 };
 
 function getHostMessage({ isCameraOn, cameraStream }) {

@@ -12,8 +12,8 @@ export const PORTRAIT_SVG = `
     <ellipse cx="686" cy="405" rx="13" ry="42" transform="rotate(32 686 405)"/>
   </g>
   <path d="M205 600c0-260 340-260 340 0l14 200c0 40-368 40-368 0z" fill="#2E211D"/>
-  <path d="M70 1280c0-300 110-380 305-380s305 80 305 380z" fill="#1F4FA3"/>
-  <path d="M322 760h106v150c0 62-106 62-106 0z" fill="#C4825C"/>
+  <path d="M70 1280c0-340 110-430 305-430s305 90 305 430z" fill="#1F4FA3"/>
+  <path d="M322 760h106v96c0 62-106 62-106 0z" fill="#C4825C"/>
   <ellipse cx="375" cy="650" rx="128" ry="160" fill="#D8986F"/>
   <path d="M240 630c-10-210 280-210 270 0-60-10-130-50-165-100-20 45-55 85-105 100z" fill="#2E211D"/>
   <g fill="#2E211D"><circle cx="325" cy="662" r="10"/><circle cx="425" cy="662" r="10"/></g>

@@ -1,14 +1,19 @@
-import { createSceneSvg } from '../../../seed/artwork/scenes.js';
+import { createSceneSvg, SCENE_ROOM_TAGS } from '../../../seed/artwork/scenes.js';
 import { PORTRAIT_SVG } from './portrait.js';
 
 const FRAME_WIDTH = 720;
 const FRAME_HEIGHT = 1280;
 const FRAME_RATE = 24;
-const ROOM_DURATION_MS = 14_000;
-const TOUR_ROOM_TAGS = ['kitchen', 'livingRoom', 'mainBedroom', 'bathroom', 'garden'];
+const PAN_PERIOD_MS = 24_000;
+const DEFAULT_ROOM_TAG = 'kitchen';
+const PORTRAIT = 'portrait';
 
 /** Rasterises once, at the frame's height: drawing an SVG for every frame is slow. */
-async function rasterizeSvg(svg) {
+async function loadPicture(pictureName) {
+  const svg =
+    pictureName === PORTRAIT
+      ? PORTRAIT_SVG
+      : createSceneSvg({ home: 'mews', roomTag: pictureName });
   const image = new Image();
   image.src = `data:image/svg+xml,${encodeURIComponent(svg)}`;
   await image.decode();
@@ -17,35 +22,37 @@ async function rasterizeSvg(svg) {
   return canvas.transferToImageBitmap();
 }
 
-function listPictureSvgs(facingMode) {
-  if (facingMode === 'user') return [PORTRAIT_SVG];
-  return TOUR_ROOM_TAGS.map((roomTag) => createSceneSvg({ home: 'mews', roomTag }));
+function getPictureName(facingMode) {
+  if (facingMode === 'user') return PORTRAIT;
+  const { userServices } = window.porchlight.services.session.getState();
+  const roomTag = userServices?.call.store.getState().currentRoomTag;
+  return SCENE_ROOM_TAGS.includes(roomTag) ? roomTag : DEFAULT_ROOM_TAG;
 }
 
-/** A camera for a computer without one. The back camera pans over the demo's rooms in turn. */
-export async function createSimulatedCamera({ facingMode }) {
+/** A camera for a computer without one. The back camera pans over the room that the host taps. */
+export async function createSimulatedCamera(initialConstraints) {
   const canvas = Object.assign(document.createElement('canvas'), {
     width: FRAME_WIDTH,
     height: FRAME_HEIGHT,
   });
   const context = canvas.getContext('2d', { alpha: false });
-  const stream = canvas.captureStream(FRAME_RATE);
+  const stream = canvas.captureStream();
   const [track] = stream.getTracks();
-  const startTime = Date.now();
-  let pictures = [];
+  const pictures = new Map();
+  let { facingMode } = initialConstraints;
 
-  function drawFrame() {
-    const tourPosition = (Date.now() - startTime) / ROOM_DURATION_MS;
-    const picture = pictures[Math.floor(tourPosition) % pictures.length];
-    const panShare = 0.5 + 0.45 * Math.sin(2 * Math.PI * tourPosition);
-    context.drawImage(picture, -(picture.width - FRAME_WIDTH) * panShare, 0);
+  async function drawFrame() {
+    const pictureName = getPictureName(facingMode);
+    if (!pictures.has(pictureName)) pictures.set(pictureName, loadPicture(pictureName));
+    const picture = await pictures.get(pictureName);
+    const panShare = 0.5 + 0.4 * Math.sin((2 * Math.PI * Date.now()) / PAN_PERIOD_MS);
+    context.drawImage(picture, -Math.round((picture.width - FRAME_WIDTH) * panShare), 0);
   }
 
   track.applyConstraints = async (constraints) => {
-    pictures = await Promise.all(listPictureSvgs(constraints.facingMode).map(rasterizeSvg));
-    drawFrame();
+    facingMode = constraints.facingMode;
   };
-  await track.applyConstraints({ facingMode });
+  await drawFrame();
 
   const interval = setInterval(() => {
     if (track.readyState === 'ended') clearInterval(interval);
