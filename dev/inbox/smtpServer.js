@@ -12,9 +12,10 @@ function toMessage(parsedMail, recipients) {
     subject: parsedMail.subject ?? '',
     text: parsedMail.text ?? '',
     html: parsedMail.html || '',
-    attachments: parsedMail.attachments.map(({ filename, contentType, content }) => ({
+    attachments: parsedMail.attachments.map(({ filename, contentType, content, related }) => ({
       filename,
       contentType,
+      isInline: related === true,
       content: content.toString('base64'),
     })),
   };

@@ -17,11 +17,13 @@ async function followAuthLink(link, successText) {
 }
 
 function createActions({ text = '', attachments, authAction }) {
-  const actions = attachments.map(({ filename, contentType, content }) =>
-    createElement('a', { href: `data:${contentType};base64,${content}`, download: filename }, [
-      filename,
-    ]),
-  );
+  const actions = attachments
+    .filter(({ isInline }) => !isInline)
+    .map(({ filename, contentType, content }) =>
+      createElement('a', { href: `data:${contentType};base64,${content}`, download: filename }, [
+        filename,
+      ]),
+    );
 
   // A desktop cannot open porchlight:// links, so the link is handed to the preview instead.
   const appLink = text.split(/\s+/).find((word) => word.startsWith(inbox.linkOrigin));
