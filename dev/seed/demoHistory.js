@@ -8,6 +8,7 @@ export const PAST_VIEWINGS = [
     daysAgo: 6,
     hour: 18,
     durationMin: 24,
+    shownRooms: ['livingRoom', 'kitchen', 'mainBedroom', 'bathroom'],
     notes: {
       landlord: {
         comments: [[610, 'amenities', 'neutral', 'Water and broadband are included in the rent.']],
@@ -72,6 +73,7 @@ export const PAST_VIEWINGS = [
     daysAgo: 4,
     hour: 11,
     durationMin: 31,
+    shownRooms: ['outside', 'livingRoom', 'kitchen', 'mainBedroom', 'garden'],
     notes: {
       tenant: {
         comments: [
@@ -111,6 +113,7 @@ export const PAST_VIEWINGS = [
     daysAgo: 2,
     hour: 12,
     durationMin: 28,
+    shownRooms: ['outside', 'livingRoom', 'kitchen', 'mainBedroom', 'secondBedroom', 'garden'],
     notes: {
       landlord: {
         comments: [[490, 'condition', 'neutral', 'The worktop is being replaced before move-in.']],

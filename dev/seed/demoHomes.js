@@ -41,7 +41,7 @@ export const DEMO_HOMES = [
     roomTags: ['outside', 'livingRoom', 'kitchen', 'mainBedroom', 'bathroom'],
     floorplan: { type: 'pdf', name: 'Albion Terrace' },
     values: {
-      title: 'Georgian townhouse near the park',
+      title: 'Georgian townhouse',
       addressText: '27 Albion Terrace, Eastwold',
       rentAmount: '2400',
       bedrooms: 2,

@@ -6,23 +6,17 @@ import { seedPastViewing } from './seedPastViewing.js';
 import { seedProperty } from './seedProperty.js';
 import { seedUpcomingViewings } from './seedUpcomingViewings.js';
 
-function getDemoUserId({ name }) {
-  return `demo-${name}`;
-}
-
 async function createPerson({ context, startDevice }, login) {
-  const { displayName, email, password, role } = login;
-  const userId = getDemoUserId(login);
+  const { userId, displayName, email, password, role } = login;
   await context.auth.createUser({ uid: userId, displayName, email, password, emailVerified: true });
   const { services, close } = await startDevice({ email, password });
   await services.profile.setRole(role);
-  return { ...login, userId, services, close };
+  return { ...login, services, close };
 }
 
 async function findPerson(context, login) {
-  const userId = getDemoUserId(login);
-  const user = await getRecord(context.firestore.doc(`users/${userId}`));
-  return user && !user.deletionRequestedAt ? { ...login, userId } : null;
+  const user = await getRecord(context.firestore.doc(`users/${login.userId}`));
+  return user && !user.deletionRequestedAt ? login : null;
 }
 
 function indexByName(people) {

@@ -1,5 +1,5 @@
 function createLogin(name, role, displayName, email) {
-  return { name, role, displayName, email, password: 'porchlight' };
+  return { name, userId: `demo-${name}`, role, displayName, email, password: 'porchlight' };
 }
 
 /** `name` is how the demo data refers to the person. */

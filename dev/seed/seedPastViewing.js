@@ -9,7 +9,6 @@ import { callAs, scheduleDemoViewing } from './viewingCalls.js';
 import { waitForState } from './waitForState.js';
 
 const VIDEO_FRAME_SIZE = { width: 720, height: 960 };
-const SHOWN_ROOMS = ['livingRoom', 'kitchen', 'mainBedroom', 'bathroom'];
 
 async function createVideoFrame({ adapters }, scene) {
   const bytes = await sharp(await getSamplePhoto(scene))
@@ -62,7 +61,7 @@ async function seedThread(context, people, { members, startsAt, messages }) {
 
 /** Plays one of PAST_VIEWINGS from invitation to End, with the server's clock set to its day. */
 export async function seedPastViewing(context, people, pastViewing) {
-  const { home, daysAgo, hour, durationMin, notes, threads } = pastViewing;
+  const { home, daysAgo, hour, durationMin, shownRooms, notes, threads } = pastViewing;
   const host = people.landlord;
   const tenants = Object.keys(notes)
     .map((name) => people[name])
@@ -94,7 +93,7 @@ export async function seedPastViewing(context, people, pastViewing) {
   const hostPresence = getViewingReference(context, viewingId)
     .collection('presence')
     .doc(host.userId);
-  await hostPresence.set({ shownRooms: SHOWN_ROOMS });
+  await hostPresence.set({ shownRooms });
   await callAs(getContextAt(startsAt + durationMin * MINUTE_MS), host, 'endViewing', { viewingId });
 
   for (const [tenantName, messages] of Object.entries(threads)) {

@@ -51,7 +51,9 @@ test('a landlord deletes their data', { tag: '@acceptance-11' }, async ({ server
   await expect(tenantPage.getByRole('heading', { name: 'Deleted user' })).toBeVisible();
   await expect(tenantPage.getByText('Are pets allowed?').last()).toBeVisible();
   await expect(tenantPage.getByText('Cats are fine.')).toHaveCount(0);
-  expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toContain(landlord.userId);
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(sessionStorage)))
+    .not.toContain(landlord.userId);
 });
 
 test('a new name and photo reach the other person', async ({ server, openPhone }) => {
