@@ -47,7 +47,9 @@ export function Chip({
       ]}
       {...pressableProps}
     >
-      {icon ? <Icon name={icon} size={18} color={isSelected ? text : colors.secondary} /> : null}
+      {icon ? (
+        <Icon name={icon} size={18} color={isSelected || isDark ? text : colors.secondary} />
+      ) : null}
       <AppText
         variant="label"
         weight={isSelected ? 'semibold' : 'medium'}
