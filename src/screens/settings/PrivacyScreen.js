@@ -21,7 +21,7 @@ export function PrivacyScreen({ navigation }) {
         />
         <View style={styles.summaryText}>
           <AppText variant="title" color={colors.onDark}>
-            Calls are never recorded
+            We never record calls
           </AppText>
           <AppText variant="label" color={colors.secondaryOnDark}>
             Video and sound travel encrypted between the phones in a viewing.

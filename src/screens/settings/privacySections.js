@@ -11,7 +11,7 @@ export const PRIVACY_SECTIONS = [
       {
         icon: 'email-outline',
         title: 'Your e-mail address',
-        text: 'Only you, and a landlord who typed it in to invite you.',
+        text: 'A landlord who typed it in to invite you, and our support team if you report someone.',
       },
       {
         icon: 'home-outline',
