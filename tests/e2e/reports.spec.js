@@ -5,6 +5,9 @@ import { addTenantNotes, createLiveViewing, createReadyReport } from '../fixture
 import { joinCall, paintCamera } from '../support/browser/calls.js';
 import { expect, test } from '../support/browser/test.js';
 
+// A trigger for seeded notes can arrive after End, and replace the PDF during its download.
+test.beforeEach(({ allowFailedRequests }) => allowFailedRequests(/404.*\/reports\/\d/));
+
 async function openReport(page) {
   await page.getByRole('tab', { name: 'Reports' }).click();
   await page
