@@ -7,7 +7,7 @@ const LOADING_STATE = { status: 'loading', data: undefined, error: null };
 /** What an invite link shows without a verified account, in the shape of `useLiveQuery`. */
 export function useInvitePreview({ inviteId, token }) {
   const { inviteLinks, network } = useServices();
-  const connectionCount = useStore(network, (state) => state.connectionCount);
+  const { isOnline, connectionCount } = useStore(network);
   const [state, setState] = useState(LOADING_STATE);
   const [refreshCount, setRefreshCount] = useState(0);
 
@@ -27,5 +27,6 @@ export function useInvitePreview({ inviteId, token }) {
     setRefreshCount(refreshCount + 1);
   }
 
-  return { ...state, refresh };
+  const isOffline = state.error?.code === 'network' && !isOnline;
+  return { ...state, status: isOffline ? 'offline' : state.status, refresh };
 }

@@ -78,7 +78,7 @@ export function HostViewingsScreen({ navigation }) {
         />
       )}
       {viewings.length === 0 && (
-        <NothingUpcoming message="Invite tenants to your next viewing." action={scheduleAction} />
+        <NothingUpcoming message="Ready to show a home?" action={scheduleAction} />
       )}
       {laterViewings.length > 0 && (
         <ViewingSection title="Upcoming">

@@ -43,13 +43,13 @@ export function RescheduleForm({ viewing }) {
       <Card isPadded={false}>
         <PropertyRow
           property={viewing.property}
-          details={[`Currently ${formatTimeRange(viewing.startsAt, viewing.endsAt, time.now)}`]}
+          details={[`Currently: ${formatTimeRange(viewing.startsAt, viewing.endsAt, time.now)}`]}
         />
       </Card>
       <TimeFields time={time} />
       <Notice
         icon="email-sync-outline"
-        message="Everyone you invited gets an e-mail with the new time, and their calendar entry moves."
+        message="Everyone you invited gets an e-mail that updates their calendar."
       />
     </ScheduleLayout>
   );

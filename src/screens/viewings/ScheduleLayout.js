@@ -1,28 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatTimeZone, isSupportedTimeZone } from '../../../functions/domain/timeZones.js';
-import { AppText } from '../../components/common/AppText.js';
 import { Dialog } from '../../components/common/Dialog.js';
 import { Notice } from '../../components/common/Notice.js';
 import { OfflineBanner } from '../../components/common/OfflineBanner.js';
 import { Screen } from '../../components/common/Screen.js';
 import { ScreenHeader } from '../../components/common/ScreenHeader.js';
+import { ActionSummary } from '../../components/viewings/ActionSummary.js';
 import { useConnectivity } from '../../hooks/useConnectivity.js';
-import { colors, spacing } from '../../theme/index.js';
+import { spacing } from '../../theme/index.js';
 import { formatDate, formatTime } from '../../utils/dates.js';
 import { getErrorMessage } from '../../utils/errorMessages/index.js';
 
 function TimeSummary({ time: { values, endsAt, now } }) {
   const { startsAt, timeZone } = values;
   return (
-    <View style={styles.summary}>
-      <AppText variant="label" weight="semibold" color={colors.heading}>
-        {`${formatDate(startsAt, now)}, ${formatTime(startsAt)}–${formatTime(endsAt)}`}
-      </AppText>
-      <AppText variant="label" color={colors.secondary}>
-        {isSupportedTimeZone(timeZone) ? formatTimeZone(startsAt, timeZone) : timeZone}
-      </AppText>
-    </View>
+    <ActionSummary
+      title={`${formatDate(startsAt, now)}, ${formatTime(startsAt)}–${formatTime(endsAt)}`}
+      detail={isSupportedTimeZone(timeZone) ? formatTimeZone(startsAt, timeZone) : timeZone}
+    />
   );
 }
 
@@ -61,12 +57,5 @@ export function ScheduleLayout({ title, time, form, submitButton, scrollRef, chi
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 20 },
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    marginBottom: spacing.xs,
-  },
+  content: { gap: spacing.lg + spacing.xs },
 });

@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, jest, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -8,11 +8,21 @@ import { renderScreen } from '../../../tests/support/renderScreen.js';
 import { createViewingAdapters } from '../../adapters/viewings/index.js';
 import { ScheduleViewingScreen } from './ScheduleViewingScreen.js';
 
+// The library needs its native module as soon as it is imported on Android.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 const PROPERTY = { id: 'p1', title: 'Mews house', status: 'active', coverKey: null };
 
-afterEach(() => {
-  jest.restoreAllMocks();
-});
+function createAdapters(platformName) {
+  const platform = jest.replaceProperty(Platform, 'OS', platformName);
+  const adapters = createViewingAdapters();
+  platform.restore();
+  return adapters;
+}
 
 async function renderForm({ properties = [PROPERTY], adapters } = {}) {
   const scheduleViewing = jest.fn(async () => {});
@@ -72,21 +82,32 @@ test('asks before discarding typed addresses', async () => {
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+test('refuses a date in the past from the iOS picker', async () => {
+  const { scheduleViewing } = await renderForm({ adapters: createAdapters('ios') });
+  await enterInvitees('ana@example.com');
+  await pressButton(/^Date,/);
+  const picker = screen.UNSAFE_getByType('DateTimePicker');
+  await fireEventAsync(picker, 'valueChange', {}, new Date(2020, 0, 1));
+  await pressButton('Done');
+
+  await pressButton('Send 1 invitation');
+
+  expect(screen.getByText('Choose a time in the future')).toBeOnTheScreen();
+  expect(scheduleViewing).not.toHaveBeenCalled();
+});
+
 describe('the Android pickers', () => {
   const DAY = new Date(2099, 2, 20);
   const TIME = new Date(2000, 0, 1, 7, 45);
 
   /** Answers each system dialog with `results[mode]`, or dismisses it. */
   function renderWithDialogs(results) {
-    const platform = jest.replaceProperty(Platform, 'OS', 'android');
-    const adapters = createViewingAdapters();
-    platform.restore();
-    jest
-      .spyOn(DateTimePickerAndroid, 'open')
+    DateTimePickerAndroid.open
+      .mockReset()
       .mockImplementation(({ mode, onValueChange, onDismiss }) =>
         results[mode] ? onValueChange({}, results[mode]) : onDismiss(),
       );
-    return renderForm({ adapters });
+    return renderForm({ adapters: createAdapters('android') });
   }
 
   test('set the date and then the time', async () => {

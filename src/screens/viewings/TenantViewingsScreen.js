@@ -55,12 +55,12 @@ export function TenantViewingsScreen({ navigation }) {
     <ViewingsTab
       open={open}
       past={past}
-      notice={<VerifyEmailNotice message="Your invitations appear here once it’s verified." />}
+      notice={<VerifyEmailNotice message="Then your invitations will appear here." />}
       empty={
         <EmptyState
           illustration="invite"
           title="Viewings arrive by invitation"
-          message={`Give a landlord your address, and their invitation will appear here:\n${email}`}
+          message={`Ask a landlord to invite you by e-mail. They’ll need this address:\n${email}`}
         />
       }
     >
