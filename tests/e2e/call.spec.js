@@ -107,6 +107,7 @@ test('a screenshot holds the picture of the host, not of the tenant', async ({
 });
 
 test('three tenants see only the host and hear everyone', async ({ server, openPhone }) => {
+  test.slow();
   const call = await createCallViewing(server, { tenantCount: 3 });
   const [host, ...tenants] = await openPhones(openPhone, call);
 

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText.js';
 import { Icon } from '../../components/common/Icon.js';
+import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { colors, radii, spacing } from '../../theme/index.js';
 
 const CARD_HEIGHT = 200;
@@ -35,13 +35,11 @@ function MessageCard({ icon, title, message, isCompact }) {
 
 /** Centred in the space that is left on the stage, as a single line when that space is low. */
 export function StageMessage(message) {
-  const [isCompact, setIsCompact] = useState(false);
+  const [areaSize, handleLayout] = useLayoutSize();
+  const isCompact = areaSize !== null && areaSize.height < CARD_HEIGHT;
 
   return (
-    <View
-      style={styles.area}
-      onLayout={({ nativeEvent }) => setIsCompact(nativeEvent.layout.height < CARD_HEIGHT)}
-    >
+    <View style={styles.area} onLayout={handleLayout}>
       <MessageCard {...message} isCompact={isCompact} />
     </View>
   );

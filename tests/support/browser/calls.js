@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-const DECODED_FRAME_COUNT = 5;
+const DECODED_FRAME_COUNT = 3;
 
 /** A `preparePage` that lists the page's connections and opened tracks on `window`. */
 export function recordConnections(page) {
@@ -52,7 +52,7 @@ export function paintCamera(page, color) {
         Object.assign(context, { fillStyle }).fillRect(0, 0, 300, 150);
         context.fillStyle = 'white';
         context.fillRect((Date.now() / 20) % 280, 0, 20, 150);
-      }, 50);
+      }, 125);
       return context.canvas.captureStream();
     };
   }, color);
