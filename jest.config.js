@@ -26,11 +26,15 @@ export default {
       '<rootDir>/src/{config,services,theme,utils}/**/*.test.js',
       '<rootDir>/{benchmarks,dev,functions}/**/*.test.js',
     ]),
-    createNodeProject('emulator', ['<rootDir>/tests/{rules,functions,services}/**/*.test.js'], {
-      globalSetup: '<rootDir>/tests/support/jest/startStack.js',
-      globalTeardown: '<rootDir>/tests/support/jest/stopStack.js',
-      setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpEmulatorTests.js'],
-    }),
+    createNodeProject(
+      'emulator',
+      ['<rootDir>/tests/{access,rules,functions,services}/**/*.test.js'],
+      {
+        globalSetup: '<rootDir>/tests/support/jest/startStack.js',
+        globalTeardown: '<rootDir>/tests/support/jest/stopStack.js',
+        setupFilesAfterEnv: ['<rootDir>/tests/support/jest/setUpEmulatorTests.js'],
+      },
+    ),
     createNodeProject('integration', ['<rootDir>/tests/integration/**/*.test.js']),
     createPhoneProject('ios'),
     createPhoneProject('android'),

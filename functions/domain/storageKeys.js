@@ -13,6 +13,8 @@ const KEY_TEMPLATES = {
   report: 'users/{ownerId}/viewings/{viewingId}/reports/{fileId}',
 };
 
+export const STORAGE_KINDS = Object.keys(KEY_TEMPLATES);
+
 const PLACEHOLDER_PATTERN = /\{(\w+)\}/g;
 
 const KEY_PARSERS = Object.entries(KEY_TEMPLATES).map(([kind, template]) => ({

@@ -18,14 +18,14 @@ export async function expectDenied(operation) {
 }
 
 /** Call at the top of a test file. It loads the real rules into a project without triggers. */
-export function setUpRules() {
+export function setUpRules({ projectId = createProjectId() } = {}) {
   let environment;
 
   beforeAll(async () => {
     // The SDK logs every denial, and these tests expect them.
     setLogLevel('silent');
     environment = await initializeTestEnvironment({
-      projectId: createProjectId(),
+      projectId,
       firestore: {
         host: stackSettings.host,
         port: stackSettings.ports.firestore,
