@@ -5,5 +5,10 @@ const { getDefaultConfig } = require('expo/metro-config');
 module.exports = function createMetroConfig(projectDirectory) {
   const config = getDefaultConfig(projectDirectory);
   config.watchFolders = [path.resolve(__dirname, '..')];
+  // The stacks write stored files and logs there.
+  config.resolver.blockList = [
+    config.resolver.blockList,
+    /[\\/]\.(output|dev-data)([\\/]|$)/,
+  ].flat();
   return config;
 };

@@ -1,6 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { get } from 'node:http';
 import path from 'node:path';
+import { text } from 'node:stream/consumers';
 import { LOOPBACK_HOST } from './addresses.js';
 import { startBackgroundProcess } from './backgroundProcess.js';
 import { assertPortsFree } from './prerequisites.js';
@@ -14,10 +16,12 @@ export const EXPO_OFFLINE_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 export async function buildPreviewBundle({ previewUrl }) {
   const page = await (await fetch(previewUrl)).text();
   const [, bundlePath] = page.match(/<script src="([^"]+\.bundle[^"]*)"/);
-  const response = await fetch(new URL(bundlePath, previewUrl));
-  const body = await response.text();
-  if (!response.ok)
+  // `fetch` gives up after five minutes, which a first build on a busy machine can exceed.
+  const [response] = await once(get(new URL(bundlePath, previewUrl)), 'response');
+  const body = await text(response);
+  if (response.statusCode !== 200) {
     throw new SetupError(`The preview failed to build: ${JSON.parse(body).message}`);
+  }
 }
 
 /**
