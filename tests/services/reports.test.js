@@ -60,3 +60,14 @@ test("does not fall back to a PDF from before the landlord's deletion", async ()
     code: 'network',
   });
 });
+
+test('removes the previous PDF from the device once its successor is opened', async () => {
+  const { tenant, report } = await createReadyReport(context);
+  const { reportFiles } = (await startTestDevice(tenant)).services;
+  const previousFile = await reportFiles.openPdf(report);
+  await requestReportRegeneration(context, report.id);
+
+  await reportFiles.openPdf(await waitForReadyReport(context, report.id, report.pdfKey));
+
+  await expect(readDeviceFile(previousFile)).rejects.toMatchObject({ code: 'ENOENT' });
+});

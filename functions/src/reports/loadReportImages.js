@@ -4,6 +4,8 @@ import { getThumbnailKey } from '../../domain/storageKeys.js';
 const BATCH_SIZE = 8;
 /** Later images use their thumbnails, so that the PDF stays small enough to serve and to mail. */
 const FULL_SIZE_BUDGET_BYTES = 6 * MEGABYTE;
+/** Later images are left out, because a function's response is limited to 32 MB. */
+const TOTAL_BUDGET_BYTES = 26 * MEGABYTE;
 
 /** The keys of the printed images, starting with those that readers most need to zoom into. */
 function listImageKeys({ property, listingPhotos, screenshots, hostScreenshots, shownRooms }) {
@@ -14,7 +16,10 @@ function listImageKeys({ property, listingPhotos, screenshots, hostScreenshots, 
   return [...new Set([property.coverKey, ...storageKeys])].filter(Boolean);
 }
 
-/** Returns a Map of JPEG files by storage key. It omits screenshots that are still uploading. */
+/**
+ * Returns a Map of JPEG files by storage key. It omits screenshots that are still uploading, and
+ * holds null for an image that exceeds the budget.
+ */
 export async function loadReportImages({ objectStore }, content) {
   const pendingKeys = listImageKeys(content);
   const imageBytes = new Map();
@@ -27,10 +32,11 @@ export async function loadReportImages({ objectStore }, content) {
     totalBytes += bytes.length;
   }
 
-  while (pendingKeys.length > 0) {
+  while (pendingKeys.length > 0 && totalBytes < TOTAL_BUDGET_BYTES) {
     const isFullSize = totalBytes < FULL_SIZE_BUDGET_BYTES;
     const batchKeys = pendingKeys.splice(0, BATCH_SIZE);
     await Promise.all(batchKeys.map((storageKey) => loadImage(storageKey, isFullSize)));
   }
+  for (const storageKey of pendingKeys) imageBytes.set(storageKey, null);
   return imageBytes;
 }

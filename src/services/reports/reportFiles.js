@@ -16,6 +16,9 @@ export function createReportFileService({ adapters, documentCache, storage, user
       try {
         const uri = await documentCache.getFileUri(pdfKey);
         await storage.set(entryKey, { pdfKey, isHostDeleted: host.isDeleted });
+        if (lastOpened && lastOpened.pdfKey !== pdfKey) {
+          await documentCache.removeFile(lastOpened.pdfKey);
+        }
         return { uri, pdfKey };
       } catch (error) {
         // A copy from before the landlord's deletion shows what they asked to have removed.

@@ -23,7 +23,7 @@ async function embedImages(document, bytesByKey) {
   const images = new Map();
   for (const [storageKey, bytes] of bytesByKey) {
     // pdf-lib reads from the start of the underlying ArrayBuffer, which a Buffer may share.
-    images.set(storageKey, await document.embedJpg(new Uint8Array(bytes)));
+    images.set(storageKey, bytes && (await document.embedJpg(new Uint8Array(bytes))));
   }
   return images;
 }
@@ -57,8 +57,8 @@ function drawPages(document, pages) {
 /**
  * Renders one tenant's report.
  * @param {import('../loadReportContent.js').ReportContent} content
- * @param {Map<string, Uint8Array>} imageBytes JPEG files by storage key. An image that is absent
- *   prints as a placeholder.
+ * @param {Map<string, Uint8Array|null>} imageBytes From `loadReportImages`. An image that is absent
+ *   or null prints as a placeholder.
  * @returns {Promise<Uint8Array>}
  */
 export async function renderReport(content, imageBytes) {

@@ -18,6 +18,7 @@ const LISTING_PHOTOS = [
 
 const imageBytes = new Map([
   ['cover', await createImageBytes({ width: 300, height: 200, color: '#FF0000' })],
+  ['overBudget', null],
   ['kitchen', await createImageBytes({ width: 330, height: 220 })],
   ['capture', await createImageBytes({ width: 90, height: 160 })],
 ]);
@@ -140,6 +141,14 @@ describe('rooms', () => {
     const { text } = await readReport({ screenshots: [{ ...KITCHEN_CAPTURE, roomTag: null }] });
 
     expect(text).toContain('No room tag 1 capture Capture at 06:35');
+  });
+
+  test('marks a capture that exceeds the size budget', async () => {
+    const { text } = await readReport({
+      screenshots: [{ ...KITCHEN_CAPTURE, storageKey: 'overBudget' }],
+    });
+
+    expect(text).toContain('Left out to limit file size');
   });
 
   test('marks a capture whose file has not arrived', async () => {

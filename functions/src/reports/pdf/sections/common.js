@@ -66,7 +66,7 @@ export function createEmptyNotice(typesetter, text) {
   return createNotice(typesetter, { text, fillColor: colors.muted, textColor: colors.secondary });
 }
 
-/** The image cropped to `box`, or a panel that says `missingText` when `image` is undefined. */
+/** The image cropped to `box`, or a panel that says `missingText` when there is no `image`. */
 export function createPicture({ createText }, { image, missingText }, box) {
   if (image) return [{ type: 'image', image, ...box }];
   const centerX = box.x + box.width / 2;

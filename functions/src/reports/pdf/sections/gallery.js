@@ -14,7 +14,9 @@ export function createCaptureTile(screenshot, images, label = 'Capture') {
   return {
     image: images.get(screenshot.storageKey),
     caption: `${label} at ${formatVideoOffset(screenshot.videoOffsetSec)}`,
-    missingText: 'Not uploaded yet',
+    missingText: images.has(screenshot.storageKey)
+      ? 'Left out to limit file size'
+      : 'Not uploaded yet',
   };
 }
 
