@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../components/common/OfflineBanner.js';
 import { QueryState } from '../../components/common/QueryState.js';
 import { Screen } from '../../components/common/Screen.js';
@@ -37,7 +38,7 @@ export function ReportPlaceholder({ query, empty }) {
       <QueryState
         query={query}
         empty={empty}
-        style={{ gap: spacing.lg }}
+        style={styles.skeleton}
         skeleton={
           <>
             <Skeleton height={150} radius={radii.card} />
@@ -49,3 +50,7 @@ export function ReportPlaceholder({ query, empty }) {
     </ReportLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.lg },
+});

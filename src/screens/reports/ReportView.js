@@ -82,7 +82,7 @@ export function ReportView({ report, viewing }) {
           action={{ label: 'Try again', onPress: pdf.retry }}
         />
       )}
-      {viewing && !isHost && <EditAnswersRow viewing={viewing} />}
+      {viewing && !isHost && !report.host.isDeleted && <EditAnswersRow viewing={viewing} />}
       {report.pdfKey && <ReportPreview pdf={pdf} title={report.property.title} />}
     </ReportLayout>
   );

@@ -13,8 +13,8 @@ const SIDEBAR_WIDTH = CONTENT_WIDTH - SIDEBAR_X;
 const FACT_LABEL_WIDTH = 66;
 const STAR_SIZE = 19;
 
-function formatDate(time, timeZone, dateStyle) {
-  return new Intl.DateTimeFormat('en-GB', { dateStyle, timeZone }).format(time);
+function formatDate(time, timeZone) {
+  return new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone }).format(time);
 }
 
 function createTitleBlock({ createText }, { property, tenantName, viewedAt, timeZone }) {
@@ -22,7 +22,7 @@ function createTitleBlock({ createText }, { property, tenantName, viewedAt, time
   const title = createText(property.title, textStyles.title, { maxWidth });
   const subtitleParts = [
     property.addressText && isolateText(property.addressText),
-    `Viewed by ${isolateText(tenantName)} on ${formatDate(viewedAt, timeZone, 'long')}`,
+    `Viewed by ${isolateText(tenantName)} on ${formatDate(viewedAt, timeZone)}`,
   ];
   const subtitle = createText(subtitleParts.filter(Boolean).join(' · '), textStyles.secondary, {
     y: title.height + 1,
@@ -57,7 +57,7 @@ function createRatingCard(typesetter, content) {
 
   if (avgRating !== null) {
     const average = `Average ${avgRating.toFixed(1)} from ${formatCount(ratingCount, 'viewing')}`;
-    const date = `As of ${formatDate(generatedAt, timeZone, 'long')}`;
+    const date = `As of ${formatDate(generatedAt, timeZone)}`;
     const averageStyle = { ...textStyles.caption, color: colors.body };
     elements.push(typesetter.createText(average, averageStyle, { x: 13, y: 44 }));
     elements.push(typesetter.createText(date, textStyles.caption, { x: 13, y: 57 }));

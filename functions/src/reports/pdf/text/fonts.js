@@ -7,10 +7,12 @@ const WEIGHT_NAMES = { regular: '400Regular', semibold: '600SemiBold' };
 const PLACEHOLDER = '□';
 const IGNORABLE_CHARACTERS = /\p{Default_Ignorable_Code_Point}/gu;
 
+const PRIMARY_FAMILY = { packageName: 'inter', name: 'Inter', pattern: /./u };
+
 /** In order of preference. A font file is opened only for a grapheme that matches its `pattern`. */
 const FONT_FAMILIES = [
   { packageName: 'noto-emoji', name: 'NotoEmoji', pattern: /\p{Emoji_Presentation}|\uFE0F/u },
-  { packageName: 'inter', name: 'Inter', pattern: /./u },
+  PRIMARY_FAMILY,
   {
     packageName: 'noto-sans-arabic',
     name: 'NotoSansArabic',
@@ -45,7 +47,7 @@ function loadFont({ packageName, name }, weight) {
 }
 
 export function getPrimaryFont(weight) {
-  return loadFont(FONT_FAMILIES[1], weight);
+  return loadFont(PRIMARY_FAMILY, weight);
 }
 
 function hasGlyphs(font, text) {
