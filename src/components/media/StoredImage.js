@@ -24,16 +24,15 @@ export function StoredImage({
   onError,
   'aria-label': label,
 }) {
-  const resolved = useImageSource({ storageKey, localFile, variant });
-  const source = url && !resolved.error ? { uri: url } : resolved.source;
+  const { source, error, reportError } = useImageSource({ storageKey, localFile, url, variant });
   const [loadedUri, setLoadedUri] = useState(null);
   const isLoaded = source !== null && source.uri === loadedUri;
-  const isUnavailable = resolved.error !== null || !(storageKey || localFile || url);
+  const isUnavailable = error !== null || !(storageKey || localFile || url);
 
-  const notifyError = useEffectEvent((error) => onError?.(error));
+  const notifyError = useEffectEvent(() => onError?.(error));
   useEffect(() => {
-    if (resolved.error) notifyError(resolved.error);
-  }, [resolved.error]);
+    if (error) notifyError();
+  }, [error]);
 
   function handleLoad({ source: { width, height } }) {
     setLoadedUri(source.uri);
@@ -49,7 +48,7 @@ export function StoredImage({
     >
       {isUnavailable && (
         <Icon
-          name={resolved.error ? 'image-off-outline' : 'image-outline'}
+          name={error ? 'image-off-outline' : 'image-outline'}
           size={PLACEHOLDER_ICON_SIZE}
           color={colors.inputBorder}
         />
@@ -64,7 +63,7 @@ export function StoredImage({
           transition={FADE_DURATION_MS}
           style={StyleSheet.absoluteFill}
           onLoad={handleLoad}
-          onError={({ error }) => resolved.reportError(new AppError('image-unavailable', error))}
+          onError={(event) => reportError(new AppError('image-unavailable', event.error))}
         />
       )}
     </View>

@@ -46,9 +46,9 @@ export function createUploadQueue({ adapters, storage, network, mediaStore }) {
   }
 
   async function resumeUploads() {
+    worker.recordInterruption();
     await state.restore(prepareRestoredUpload);
     requeueUploads(needsAnotherAttempt);
-    worker.resumeRemovals();
     worker.startRequests();
   }
 

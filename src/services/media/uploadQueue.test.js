@@ -145,6 +145,15 @@ describe('interruptions', () => {
     expect(listStatuses()).toEqual(['queued']);
   });
 
+  test('a transfer that fails across a suspension is repeated without Retry', async () => {
+    mediaStore.setBehavior({ durationMs: 1000, errorCode: 'upload-timeout' });
+    await enqueueFiles('b');
+    mediaStore.setBehavior({});
+    app.setForeground();
+    await advanceTime(1000);
+    expect(getUpload('b').status).toBe('uploaded');
+  });
+
   test('a restart resumes the upload', async () => {
     app.restart();
     await advanceTime(1000);

@@ -28,18 +28,17 @@ export function createUploadWorker({ state, mediaStore, network }) {
   /** An AbortController by storage key, until that key's request settles. */
   const activeRequests = new Map();
   const deferredRemovalKeys = new Set();
+  let interruptionCount = 0;
   let isStopped = false;
 
-  function getFailureFields(error, initialNetworkState) {
-    const { isOnline, connectionCount } = network.getState();
-    const hasNetworkChanged = !isOnline || connectionCount !== initialNetworkState.connectionCount;
+  function getFailureFields(error, wasInterrupted) {
     const uploadError = toUploadError(error);
-    if (hasNetworkChanged && !uploadError.isPermanent) return QUEUED_FIELDS;
+    if (wasInterrupted && !uploadError.isPermanent) return QUEUED_FIELDS;
     return { status: 'failed', error: uploadError };
   }
 
   async function uploadFile({ storageKey, file }, signal) {
-    const initialNetworkState = network.getState();
+    const initialInterruptionCount = interruptionCount;
     let stallTimeout;
     let isSettled = false;
 
@@ -62,7 +61,7 @@ export function createUploadWorker({ state, mediaStore, network }) {
       const result = await mediaStore.put(storageKey, file, handleProgress, { signal });
       updateUpload({ status: 'uploaded', progress: 1, result, uploadedAt: Date.now() });
     } catch (error) {
-      updateUpload(getFailureFields(error, initialNetworkState));
+      updateUpload(getFailureFields(error, interruptionCount !== initialInterruptionCount));
     } finally {
       isSettled = true;
       clearTimeout(stallTimeout);
@@ -111,7 +110,12 @@ export function createUploadWorker({ state, mediaStore, network }) {
       activeRequests.get(storageKey)?.abort();
     },
 
-    resumeRemovals() {
+    /**
+     * Call after a network change or a suspension. If a transfer that spans one fails, it is queued
+     * again instead of being shown as failed.
+     */
+    recordInterruption() {
+      interruptionCount += 1;
       deferredRemovalKeys.clear();
     },
 
