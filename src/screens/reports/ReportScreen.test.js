@@ -58,6 +58,7 @@ async function renderReport({
       viewings: { observeViewing: () => viewingQuery },
       screenshots: { observeScreenshots: () => screenshotsQuery },
       outbox: createStore(() => ({ entries: [] })),
+      composerDrafts: createStore(() => ({ drafts: {} })),
       uploadQueue: createStore(() => ({ uploads: {} })),
     },
   });
