@@ -103,6 +103,7 @@ test('a save continues outside the editor and after a restart', async ({ server,
   await expect(editor.getButton('Cancel upload of photo 2')).toBeVisible();
   await editor.getButton('Close').click();
   await expect(editor.getButton('0 of 2 uploaded')).toBeVisible();
+  await expect(getCard(page)).toContainText('Publishing');
 
   await phone.restart();
 
