@@ -31,7 +31,14 @@ async function enqueueFile({ kind = 'photo', bytes = jpegBytes } = {}) {
   return storageKey;
 }
 
-const waitForUpload = (storageKey) => device.services.uploadQueue.waitForUpload(storageKey);
+function waitForStatus(storageKey, status) {
+  return waitUntil(() => {
+    const upload = device.services.uploadQueue.getState().uploads[storageKey];
+    return upload?.status === status && upload;
+  });
+}
+
+const waitForUpload = (storageKey) => waitForStatus(storageKey, 'uploaded');
 const listStoredKeys = () => context.objectStore.listKeys(getUserPrefix(landlord.userId));
 
 async function expectStoredOnce(storageKey) {
@@ -72,7 +79,7 @@ describe('a file is stored once', () => {
   test('when the object store is down, then back', async () => {
     const endOutage = await startObjectStoreOutage(context, landlord.userId);
     const storageKey = await enqueueFile();
-    await expect(waitForUpload(storageKey)).rejects.toMatchObject({ code: 'unavailable' });
+    expect((await waitForStatus(storageKey, 'failed')).error.code).toBe('unavailable');
 
     await endOutage();
     await device.services.uploadQueue.retry(storageKey);
@@ -86,7 +93,7 @@ describe('a file is stored once', () => {
       throw new Error('socket hang up');
     });
     const storageKey = await enqueueFile();
-    await expect(waitForUpload(storageKey)).rejects.toMatchObject({ code: 'network' });
+    expect((await waitForStatus(storageKey, 'failed')).error.code).toBe('network');
 
     await device.services.uploadQueue.retry(storageKey);
 

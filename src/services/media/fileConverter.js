@@ -13,6 +13,9 @@ import {
   UPLOAD_KINDS,
 } from '../../../functions/domain/media.js';
 
+// Older phones have no decoder for these, which says nothing about the file.
+const OPTIONAL_FORMATS = ['heic', 'avif'];
+
 function clamp(value, minimum, maximum) {
   return Math.min(Math.max(Math.round(value), minimum), maximum);
 }
@@ -36,9 +39,12 @@ export function createFileConverter({ adapters, localFiles }) {
   // A decoded 48-megapixel photo takes 190 MB.
   const conversionQueue = new PQueue({ concurrency: 1 });
 
-  async function addImage({ id, name, mimeType, ...options }) {
+  async function addImage({ id, name, mimeType, format, ...options }) {
     const { uri, width, height } = await convertImage({ mimeType, ...options }).catch((error) => {
-      throw new AppError('file-unreadable', `The image does not decode: ${error.message}`);
+      const code = OPTIONAL_FORMATS.includes(format)
+        ? 'file-format-unsupported'
+        : 'file-unreadable';
+      throw new AppError(code, `The image does not decode: ${error.message}`, { format });
     });
     try {
       return await localFiles.add(uri, { id, name, mimeType, width, height });
@@ -58,7 +64,8 @@ export function createFileConverter({ adapters, localFiles }) {
     // A phone's JPEG encoder turns transparency black, so the server flattens it onto white.
     const keepsAlpha = kind !== 'screenshot' && canBeTransparent(headerBytes, format);
     const mimeType = keepsAlpha ? PNG_MIME_TYPE : JPEG_MIME_TYPE;
-    return addImage({ id, name, mimeType, uri, longEdgePx: UPLOAD_KINDS[kind].longEdgePx });
+    const { longEdgePx } = UPLOAD_KINDS[kind];
+    return addImage({ id, name, mimeType, format, uri, longEdgePx });
   }
 
   async function cropImage(file, { rotation = 0, cropRect }) {

@@ -84,6 +84,11 @@ describe('conversion', () => {
     expect(await readFile(file)).toEqual(jpegBytes);
   });
 
+  test('names the format on a device without a HEIC decoder', async () => {
+    const { message } = await pickFile(createHeicHeaderBytes());
+    expect(message).toContain('“kitchen.jpg” is in HEIC format');
+  });
+
   test.each(['png', 'webp'])('keeps the transparency of a %s floorplan', async (format) => {
     const { file } = await pickFile(await createTransparentImageBytes(format), {
       kind: 'floorplan',

@@ -18,7 +18,7 @@ import { throwAppError } from '../core/errors.js';
  * @property {(storageKey: string) => Promise<void>} remove Refused while a document references it.
  */
 
-export const UPLOAD_INACTIVITY_TIMEOUT_MS = MINUTE_MS;
+const UPLOAD_INACTIVITY_TIMEOUT_MS = MINUTE_MS;
 
 function parseJson(text) {
   try {

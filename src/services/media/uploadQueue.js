@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-import { AppError } from '../../../functions/domain/errors.js';
 import { UPLOAD_RENEWAL_AGE_MS } from '../../../functions/domain/media.js';
 import { createUploadState, QUEUED_FIELDS } from './uploadState.js';
 import { createUploadWorker } from './uploadWorker.js';
@@ -105,23 +104,6 @@ export function createUploadQueue({ adapters, storage, network, mediaStore }) {
         worker.abortUpload(storageKey);
         state.setRemovalPending(storageKey, true);
         state.removeUpload(storageKey);
-      });
-    },
-
-    /** Resolves to the UploadResult. Rejects when the upload fails or leaves the queue. */
-    async waitForUpload(storageKey) {
-      await state.restore(prepareRestoredUpload);
-      return new Promise((resolve, reject) => {
-        const unsubscribe = state.store.subscribe(checkUpload);
-        function checkUpload() {
-          const upload = state.getUpload(storageKey);
-          if (['queued', 'uploading'].includes(upload?.status)) return;
-          unsubscribe();
-          if (upload?.status === 'uploaded') return resolve(upload.result);
-          const { code, details } = upload?.error ?? { code: 'upload-cancelled' };
-          reject(new AppError(code, `${storageKey} was not uploaded: ${code}`, details));
-        }
-        checkUpload();
       });
     },
   };

@@ -1,8 +1,8 @@
 import { toAppError } from '../core/errors.js';
 import { QUEUED_FIELDS } from './uploadState.js';
 
-export const CONCURRENT_REQUEST_COUNT = 3;
-export const PROGRESS_STALL_MS = 5000;
+const CONCURRENT_REQUEST_COUNT = 3;
+const PROGRESS_STALL_MS = 5000;
 
 /** Refusals that a repeat of the same request cannot change. */
 const PERMANENT_ERROR_CODES = [
