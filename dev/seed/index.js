@@ -36,9 +36,7 @@ export async function seedDemoData(stack) {
   );
 
   for (const demoHome of DEMO_HOMES) await seedProperty(people.landlord.services, demoHome);
-  await Promise.all(
-    PAST_VIEWINGS.map((pastViewing) => seedPastViewing(context, people, pastViewing)),
-  );
+  for (const pastViewing of PAST_VIEWINGS) await seedPastViewing(context, people, pastViewing);
   await seedUpcomingViewings(context, people);
   await Promise.all(Object.values(people).map((person) => person.close()));
 }

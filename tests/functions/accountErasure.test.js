@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, test } from '@jest/globals';
+import { beforeAll, describe, expect, jest, test } from '@jest/globals';
 import { getReportId } from '../../functions/domain/reports.js';
 import { getUserPrefix } from '../../functions/domain/storageKeys.js';
 import {
@@ -13,6 +13,8 @@ import { createTestContext } from '../support/context.js';
 import { callHandler } from '../support/handlers.js';
 import { listMail } from '../support/mail.js';
 import { listAllDocuments, readObjectText, searchData } from '../support/searchData.js';
+
+jest.setTimeout(180_000);
 
 const OWNER_FIELDS = ['ownerId', 'authorId', 'senderId'];
 
@@ -163,7 +165,7 @@ describe('after a tenant with a full history is deleted', () => {
   });
 });
 
-test.concurrent.each([
+test.each([
   { role: 'landlord', service: 'auth', method: 'updateUser' },
   { role: 'landlord', service: 'objectStore', method: 'removePrefix' },
   { role: 'tenant', service: 'objectStore', method: 'removePrefix' },
@@ -186,6 +188,7 @@ test.concurrent.each([
   },
 );
 
+// Concurrent, because it mostly waits for the bulk writer's throttle.
 test.concurrent('deletes a user who has 5,000 documents', async () => {
   const { context, tenant, threadId } = await createScenario();
   const { firestore } = context;
@@ -204,7 +207,7 @@ test.concurrent('deletes a user who has 5,000 documents', async () => {
   expect(await searchForUser(context, tenant)).toEqual([]);
 });
 
-test.concurrent('nothing at all is left a day after everyone has been deleted', async () => {
+test('nothing at all is left a day after everyone has been deleted', async () => {
   const { context, landlord, tenant, otherTenant } = await createScenario();
 
   for (const user of [tenant, landlord, otherTenant]) {

@@ -25,11 +25,11 @@ export const deleteMyData = defineCallable({
     const email = caller.isEmailVerified ? caller.email : null;
     const jobReference = getDeletionReference(context, userId);
     const dueAt = new Date(now + DELETION_RETRY_DELAY_MS);
-    await firestore
-      .batch()
-      .set(firestore.doc(`users/${userId}`), { deletionRequestedAt: new Date(now) })
-      .set(jobReference, { email, state: 'requested', dueAt })
-      .commit();
+    // Unlike a batch, a transaction is retried when the result of its commit is unknown.
+    await firestore.runTransaction(async (transaction) => {
+      transaction.set(firestore.doc(`users/${userId}`), { deletionRequestedAt: new Date(now) });
+      transaction.set(jobReference, { email, state: 'requested', dueAt });
+    });
 
     // The request is now recorded and cannot be repeated, so a failure is left to the erasure.
     await closeAccount(context, { userId, email }).catch((error) =>
