@@ -1,7 +1,7 @@
 import { AppError } from '../../../functions/domain/errors.js';
 
 /** Downloads each stored PDF once. A storage key's content never changes, so no copy goes stale. */
-export function createDocumentCache({ adapters: { fileSystem }, userId, mediaStore }) {
+export function createDocumentCache({ adapters: { fileSystem }, userId, network, mediaStore }) {
   const directory = `cache/${userId}`;
   const pendingLoads = new Map();
   let isCleared = false;
@@ -17,7 +17,8 @@ export function createDocumentCache({ adapters: { fileSystem }, userId, mediaSto
 
     const url = await mediaStore.getUrl(storageKey);
     await fileSystem.downloadFile(url, path).catch((error) => {
-      throw new AppError('download-failed', `Cannot download ${storageKey}: ${error.message}`);
+      const code = network.getState().isOnline ? 'download-failed' : 'network';
+      throw new AppError(code, `Cannot download ${storageKey}: ${error.message}`);
     });
     // A download can outlast the sign-out that emptied the directory.
     if (isCleared) await fileSystem.removeDirectory(directory);
