@@ -26,7 +26,7 @@ export function applyEntries(records, entries) {
   for (const entry of entries) {
     const record = recordsById.get(entry.documentId);
     if (entry.operation === 'delete') {
-      if (entry.status !== 'failed') recordsById.delete(entry.documentId);
+      recordsById.delete(entry.documentId);
     } else if (!record) {
       recordsById.set(entry.documentId, toQueuedRecord(entry));
     } else if (entry.operation === 'put') {

@@ -107,10 +107,13 @@ test('a comment that misses the end can be sent as a message', async ({
 }) => {
   allowFailedRequests(COMMIT_REQUESTS);
   const { phone, viewing } = await postCommentOffline(server, openPhone);
+  await phone.page.getByRole('textbox', { name: 'Your comment' }).fill('Is the boiler');
   await finishViewing(server, viewing.id);
   await phone.setOnline(true);
 
-  await phone.page.getByRole('button', { name: 'Send as message' }).click();
+  const sendButtons = phone.page.getByRole('button', { name: 'Send as message' });
+  await expect(sendButtons, 'The posted comment and the one being typed').toHaveCount(2);
+  await sendButtons.first().click();
 
   const conversation = phone.page.getByLabel('Conversation');
   await expect(conversation.getByText(COMMENT_TEXT)).toBeVisible();

@@ -9,7 +9,9 @@ import { createSampleHome } from '../fixtures/viewingScenes.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
 import { COMMIT_REQUESTS, openThread, sendMessage } from '../support/browser/noteSteps.js';
 import { expect, test } from '../support/browser/test.js';
-import { createTestUser } from '../support/users.js';
+import { callHandler } from '../support/handlers.js';
+import { waitForMail } from '../support/mail.js';
+import { createTestUser, createUniqueEmail } from '../support/users.js';
 
 const LONGEST_NAME = 'Wolfeschlegelsteinhausen Bergerdorff-Featherstonehaugh Smyth';
 const LONGEST_TITLE =
@@ -188,4 +190,16 @@ test('a first conversation', async ({ server, openPhone, allowFailedRequests }) 
   await page.unroute(/openThread/);
   await pressButton(page, 'Retry');
   await captureWithText(page, 'Say hello', 'thread-empty');
+});
+
+test('the e-mail that a report sends to support', async ({ server, page }) => {
+  const { tenant, threads } = await createInbox(server);
+  const supportEmail = createUniqueEmail('support');
+  const context = { ...server, config: { ...server.config, supportEmail } };
+  const report = { reason: 'scam', details: 'She asked for a deposit before the viewing.' };
+
+  await callHandler(context, tenant, 'reportUser', { threadId: threads[0].id, ...report });
+
+  await page.setContent((await waitForMail(supportEmail)).html);
+  await captureScreen(page, 'mail-abuse-report');
 });

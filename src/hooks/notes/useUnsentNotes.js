@@ -2,6 +2,7 @@ import { applyEntries, isUndelivered } from '../../utils/outboxRecords.js';
 import { useOutboxEntries } from '../outbox/useOutboxEntries.js';
 import { useAction } from '../useAction.js';
 import { useServices } from '../useServices.js';
+import { useInterruptedDraft } from './useComments.js';
 import { useScreenshots } from './useScreenshots.js';
 
 function useUndeliveredRecords(collectionName, viewingId) {
@@ -9,7 +10,10 @@ function useUndeliveredRecords(collectionName, viewingId) {
 }
 
 /** What the user noted in a viewing and the server does not have, by kind. */
-export function useUnsentNotes(viewingId) {
+export function useUnsentNotes(viewing) {
+  const viewingId = viewing.id;
+  useInterruptedDraft(viewing);
+
   return {
     comments: useUndeliveredRecords('comments', viewingId),
     answers: useUndeliveredRecords('answers', viewingId),

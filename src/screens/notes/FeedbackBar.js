@@ -11,6 +11,7 @@ import { PressableArea } from '../../components/common/PressableArea.js';
 import { StarRating } from '../../components/common/StarRating.js';
 import { SendStatus } from '../../components/messages/SendStatus.js';
 import { useFeedback } from '../../hooks/notes/useFeedback.js';
+import { useDraft } from '../../hooks/outbox/useDraft.js';
 import { useOutboxActions } from '../../hooks/outbox/useOutboxActions.js';
 import { colors, sizes, spacing } from '../../theme/index.js';
 import { FeedbackNoteSheet } from './FeedbackNoteSheet.js';
@@ -34,7 +35,7 @@ export function FeedbackBar({ viewing, isHidden }) {
   const { feedback, saveFeedback } = useFeedback(viewing);
   const { retry } = useOutboxActions();
   const [isNoteOpen, setIsNoteOpen] = useState(false);
-  const [typedNote, setTypedNote] = useState(null);
+  const [typedNote, setTypedNote] = useDraft(`ratingNote:${viewing.id}`);
   const { rating, sendState = 'sent' } = feedback;
   const note = typedNote ?? feedback.note ?? '';
   const isRated = rating !== null;

@@ -82,7 +82,7 @@ function UnsentRating({ feedback: { rating, note, entryId } }) {
 
 /** What did not reach the server before the viewing ended. Renders nothing when all was sent. */
 export function UnsentNotes({ viewing }) {
-  const { comments, answers, ratings, screenshots } = useUnsentNotes(viewing.id);
+  const { comments, answers, ratings, screenshots } = useUnsentNotes(viewing);
   if ([comments, answers, ratings, screenshots].flat().length === 0) return null;
 
   return (

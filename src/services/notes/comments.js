@@ -5,6 +5,24 @@ import { createHistoryQuery } from '../core/historyQuery.js';
 const COMMENT_PAGE_SIZE = 20;
 
 export function createCommentService({ firestore, queryCache, outbox, adapters, userId }) {
+  function createWrite(viewing, { category, sentiment, text }, time) {
+    return {
+      collectionName: 'comments',
+      documentId: adapters.createId(),
+      operation: 'create',
+      groupId: `comments:${viewing.id}`,
+      timestampField: 'createdAt',
+      fields: {
+        viewingId: viewing.id,
+        authorId: userId,
+        category,
+        sentiment,
+        text: text.trim(),
+        videoOffsetSec: getVideoOffsetSec(viewing, time),
+      },
+    };
+  }
+
   return {
     createCommentHistory(viewingId) {
       return createHistoryQuery({
@@ -16,22 +34,10 @@ export function createCommentService({ firestore, queryCache, outbox, adapters, 
     },
 
     /** Resolves once the comment is queued. */
-    postComment(viewing, { category, sentiment, text }) {
-      return outbox.enqueue({
-        collectionName: 'comments',
-        documentId: adapters.createId(),
-        operation: 'create',
-        groupId: `comments:${viewing.id}`,
-        timestampField: 'createdAt',
-        fields: {
-          viewingId: viewing.id,
-          authorId: userId,
-          category,
-          sentiment,
-          text: text.trim(),
-          videoOffsetSec: getVideoOffsetSec(viewing, Date.now()),
-        },
-      });
-    },
+    postComment: (viewing, draft) => outbox.enqueue(createWrite(viewing, draft, Date.now())),
+
+    /** Keeps a draft that the end of `viewing` interrupted, as a comment that was not sent. */
+    keepInterruptedDraft: (viewing, draft) =>
+      outbox.addRefused(createWrite(viewing, draft, viewing.endedAt)),
   };
 }

@@ -49,8 +49,8 @@ export function createScreenshotService(dependencies) {
       .forEach(removeUpload);
   }
 
-  /** A retag or deletion that arrives after the end leaves the screenshot as the server has it. */
-  function discardRefusedEdits({ entries }) {
+  /** A retag that arrives after the end leaves the screenshot as the server has it. */
+  function discardRefusedRetags({ entries }) {
     entries
       .filter(
         ({ collectionName, status }) => collectionName === 'screenshots' && status === 'refused',
@@ -116,7 +116,7 @@ export function createScreenshotService(dependencies) {
       unsubscribers = [
         uploadQueue.subscribe(releaseDeliveredFiles),
         outbox.subscribe(releaseDeliveredFiles),
-        outbox.subscribe(discardRefusedEdits),
+        outbox.subscribe(discardRefusedRetags),
       ];
     },
 

@@ -1,6 +1,6 @@
 import { AppError } from '../../../functions/domain/errors.js';
 
-export const ATTEMPT_TIMEOUT_MS = 8000;
+const ATTEMPT_TIMEOUT_MS = 8000;
 
 /**
  * Calls `writeEntry(entry, signal)` once and resolves to its error, or to null on success.

@@ -17,10 +17,10 @@
 
 /** The delays before the second and third attempts. Together they outlast a 10 s outage. */
 export const RETRY_DELAYS_MS = [3000, 10_000];
-export const MAX_ATTEMPT_COUNT = RETRY_DELAYS_MS.length + 1;
+const MAX_ATTEMPT_COUNT = RETRY_DELAYS_MS.length + 1;
 
 /** A sent entry stays visible this long, which gives the query listener time to deliver it. */
-export const SENT_RETENTION_MS = 10_000;
+const SENT_RETENTION_MS = 10_000;
 
 export function isSameDocument(first, second) {
   return first.collectionName === second.collectionName && first.documentId === second.documentId;
@@ -53,13 +53,27 @@ export function getGroupHeads(entries) {
   return [...headsByGroupId.values()];
 }
 
-/** The entry after one attempt, which failed with `error` unless that is null. */
-export function applyAttemptResult(entry, error, now) {
-  if (error === null) return { ...entry, status: 'sent', dueAt: now + SENT_RETENTION_MS };
+/** A deletion holds nothing to keep or to show: it is retried without limit, or dropped if denied. */
+function applyDeletionError(entry, error, now) {
+  if (error.code === 'permission-denied') return [];
+  return { ...entry, dueAt: now + Math.max(...RETRY_DELAYS_MS) };
+}
+
+function applyWriteError(entry, error, now) {
   if (error.code === 'permission-denied') return { ...entry, status: 'refused' };
   const attemptCount = entry.attemptCount + 1;
   if (attemptCount === MAX_ATTEMPT_COUNT) return { ...entry, attemptCount, status: 'failed' };
   return { ...entry, attemptCount, dueAt: now + RETRY_DELAYS_MS[attemptCount - 1] };
+}
+
+/** `entries` after an attempt at `entryId`, which failed with `error` unless that is null. */
+export function applyAttemptResult(entries, { entryId, error, now }) {
+  return entries.flatMap((entry) => {
+    if (entry.entryId !== entryId) return entry;
+    if (error === null) return { ...entry, status: 'sent', dueAt: now + SENT_RETENTION_MS };
+    const applyError = entry.operation === 'delete' ? applyDeletionError : applyWriteError;
+    return applyError(entry, error, now);
+  });
 }
 
 /** Attempts are counted per connection, so a new connection starts again without a delay. */

@@ -54,11 +54,7 @@ export function createOutbox({ storage, network, writeEntry, createId }) {
       // An attempt counts only if the device stayed online, on one connection.
       if (error?.code === 'network' && networkChangeCount !== initialNetworkChangeCount) return;
       await entryStore.update((entries) =>
-        entries.map((current) =>
-          current.entryId === entry.entryId
-            ? applyAttemptResult(current, error, Date.now())
-            : current,
-        ),
+        applyAttemptResult(entries, { entryId: entry.entryId, error, now: Date.now() }),
       );
     } finally {
       activeGroupIds.delete(entry.groupId);
@@ -116,6 +112,12 @@ export function createOutbox({ storage, network, writeEntry, createId }) {
     async retry(entryId) {
       const entry = getEntry(entryId);
       if (entry?.status === 'failed') await enqueue(entry);
+    },
+
+    /** Keeps `write` on the device without an attempt, because the rules would deny it. */
+    addRefused(write) {
+      const entry = createEntry(write, { entryId: createId(), now: Date.now() });
+      return entryStore.update((entries) => [...entries, { ...entry, status: 'refused' }]);
     },
 
     discard(entryId) {

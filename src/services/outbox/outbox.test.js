@@ -147,6 +147,24 @@ describe('failing', () => {
     expect(harness.listStatuses()).toEqual(['failed']);
   });
 
+  test('retries a deletion beyond three attempts', async () => {
+    harness.serverBehavior = 'fail';
+    await harness.outbox.enqueue({ ...buildMessageWrite('a'), operation: 'delete' });
+
+    await advanceTime(60_000);
+
+    expect(harness.listStatuses()).toEqual(['sending']);
+  });
+
+  test('drops a denied deletion', async () => {
+    harness.serverBehavior = 'deny';
+    await harness.outbox.enqueue({ ...buildMessageWrite('a'), operation: 'delete' });
+
+    await advanceTime();
+
+    expect(harness.listStatuses()).toEqual([]);
+  });
+
   test('keeps a denied entry across a restart and never retries it', async () => {
     harness.serverBehavior = 'deny';
     await harness.outbox.enqueue(buildMessageWrite('a'));

@@ -1,0 +1,171 @@
+import { describe, expect, jest, test } from '@jest/globals';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+import { createStore } from 'zustand/vanilla';
+import {
+  createFakeHistory,
+  createIdleOutboxServices,
+} from '../../../tests/support/fakeNoteServices.js';
+import { createFakeLiveQuery } from '../../../tests/support/fakeServices.js';
+import { renderScreen } from '../../../tests/support/renderScreen.js';
+import { NotesPanel } from './NotesPanel.js';
+import { UnsentNotes } from './UnsentNotes.js';
+
+const TEXT_QUESTION = { id: 'changes', type: 'text', text: 'Anything to change?' };
+const VIEWING = {
+  id: 'viewing',
+  propertyId: 'property',
+  hostId: 'host',
+  status: 'live',
+  questions: [TEXT_QUESTION],
+  joinedTenantIds: ['tenant', 'other'],
+  participants: {
+    host: { firstName: 'Imogen', isDeleted: false },
+    tenant: { firstName: 'Anya', isDeleted: false },
+    other: { firstName: 'Joel', isDeleted: false },
+  },
+};
+const ENDED_VIEWING = { ...VIEWING, status: 'ended' };
+
+function createNoteServices({ feedback = null } = {}) {
+  const history = createFakeHistory([]);
+  const [feedbackQuery, emptyQuery] = [createFakeLiveQuery(feedback), createFakeLiveQuery([])];
+  const createAction = () => jest.fn(async () => {});
+  return {
+    ...createIdleOutboxServices(),
+    comments: {
+      createCommentHistory: () => history,
+      postComment: createAction(),
+      keepInterruptedDraft: createAction(),
+    },
+    responses: {
+      observeFeedback: () => feedbackQuery,
+      observeAnswers: () => emptyQuery,
+      saveFeedback: createAction(),
+      saveAnswer: createAction(),
+    },
+    screenshots: { observeScreenshots: () => emptyQuery },
+    threads: { sendCommentAsMessage: createAction() },
+    uploadQueue: createStore(() => ({ uploads: {} })),
+  };
+}
+
+function PanelScreen() {
+  const [activeTab, setActiveTab] = useState('comments');
+  return <NotesPanel viewing={VIEWING} activeTab={activeTab} onTabChange={setActiveTab} />;
+}
+
+async function renderPanel({ userId = 'tenant', ...options } = {}) {
+  const services = createNoteServices(options);
+  await renderScreen(PanelScreen, { services, user: { userId } });
+  return services;
+}
+
+const press = (role, name) => userEvent.press(screen.getByRole(role, { name }));
+const typeComment = (text) => userEvent.paste(screen.getByLabelText('Your comment'), text);
+
+describe('the panel', () => {
+  test('keeps a comment draft while another tab is open', async () => {
+    await renderPanel();
+    await typeComment('Room for a table');
+
+    await press('tab', 'Captures');
+    await press('tab', 'Comments');
+
+    expect(screen.getByLabelText('Your comment')).toHaveDisplayValue('Room for a table');
+  });
+
+  test('puts the text back when a comment cannot be queued', async () => {
+    const { comments } = await renderPanel();
+    comments.postComment.mockRejectedValue(new Error('Disk full'));
+    await typeComment('Room for a table');
+
+    await press('button', 'Post comment');
+
+    expect(await screen.findByDisplayValue('Room for a table')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['blank', '   '],
+    ['too long', 'a'.repeat(501)],
+  ])('does not post a comment that is %s', async (_, text) => {
+    await renderPanel();
+
+    await typeComment(text);
+
+    expect(screen.getByRole('button', { name: 'Post comment' })).toBeDisabled();
+  });
+
+  test.each([
+    ['Thumbs up', 4],
+    ['Thumbs down', 2],
+    ['5 stars', 5],
+  ])('saves %s as %i and keeps the note', async (name, rating) => {
+    const { responses } = await renderPanel({ feedback: { id: 'a', rating: 3, note: 'Cosy' } });
+
+    await press('radio', name);
+
+    expect(responses.saveFeedback).toHaveBeenCalledWith(VIEWING, { id: 'a', rating, note: 'Cosy' });
+  });
+
+  test('saves an answer as it is typed', async () => {
+    const { responses } = await renderPanel();
+    await press('tab', 'Questions');
+
+    await userEvent.type(screen.getByLabelText('Anything to change?'), 'A tap', { skipBlur: true });
+
+    expect(responses.saveAnswer).toHaveBeenLastCalledWith('viewing', TEXT_QUESTION, 'A tap');
+  });
+
+  test('offers the host neither a rating nor the questions', async () => {
+    await renderPanel({ userId: 'host' });
+
+    expect(screen.queryByRole('radio', { name: 'Thumbs up' })).toBeNull();
+    expect(screen.queryByRole('tab', { name: 'Questions' })).toBeNull();
+  });
+});
+
+describe('after the end', () => {
+  function renderUnsentNotes(services, userId) {
+    const Screen = () => <UnsentNotes viewing={ENDED_VIEWING} />;
+    return renderScreen(Screen, { services, user: { userId }, routeNames: ['Thread'] });
+  }
+
+  test('keeps a comment that was still being typed', async () => {
+    const services = createNoteServices();
+    services.composerDrafts.setDraft('comment:viewing', { text: 'Is the boiler' });
+
+    await renderUnsentNotes(services, 'tenant');
+
+    expect(services.comments.keepInterruptedDraft.mock.calls).toEqual([
+      [ENDED_VIEWING, { text: 'Is the boiler' }],
+    ]);
+  });
+
+  test('lets the host choose the tenant who gets an unsent comment', async () => {
+    const services = createNoteServices();
+    await services.outbox.addRefused({
+      collectionName: 'comments',
+      documentId: 'comment',
+      operation: 'create',
+      fields: {
+        viewingId: 'viewing',
+        authorId: 'host',
+        category: 'other',
+        videoOffsetSec: 1,
+        text: 'Hi',
+      },
+    });
+    const { navigation } = await renderUnsentNotes(services, 'host');
+
+    await press('button', 'Send as message');
+    await press('button', 'Joel');
+
+    await waitFor(() =>
+      expect(navigation.getCurrentRoute()).toMatchObject({
+        name: 'Thread',
+        params: { tenantId: 'other' },
+      }),
+    );
+  });
+});
