@@ -5,11 +5,15 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { AppError } from '../../../functions/domain/errors.js';
 import { PDF_MIME_TYPE } from '../../../functions/domain/media.js';
 
 // At quality 1 the picker copies the original instead of decoding every selected photo itself.
 const IMAGE_OPTIONS = { mediaTypes: ['images'], quality: 1 };
+
+// iOS resolves before its picker has slid away, and meanwhile refuses to present the crop screen.
+const DISMISSAL_DURATION_MS = Platform.OS === 'ios' ? 500 : 0;
 
 function pickFromLibrary({ maxCount }) {
   return launchImageLibraryAsync({
@@ -48,8 +52,10 @@ function throwPickerError(error) {
 
 /** Both methods resolve to `[{ uri, name }]`, which is empty when nothing was picked. */
 export const filePicker = {
-  pickFiles({ source, ...options }) {
-    return PICKERS[source](options).then(toPickedFiles, throwPickerError);
+  async pickFiles({ source, ...options }) {
+    const result = await PICKERS[source](options).catch(throwPickerError);
+    await new Promise((resolve) => setTimeout(resolve, DISMISSAL_DURATION_MS));
+    return toPickedFiles(result);
   },
 
   /** What the image picker returned after Android destroyed the activity that opened it. */

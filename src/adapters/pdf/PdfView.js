@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import Pdf from 'react-native-pdf';
 
 const FIT_WIDTH = 0;
@@ -19,6 +19,10 @@ export function PdfView({
   const pdfRef = useRef(null);
   const visiblePageRef = useRef(1);
 
+  // iOS returns to the `page` prop whenever `scale` changes, so the two are sent together.
+  const [zoom, setZoom] = useState({ scale, page });
+  if (zoom.scale !== scale) setZoom({ scale, page });
+
   // Android reloads the document when a prop changes, so pages are turned by command.
   useEffect(() => {
     if (page !== visiblePageRef.current) pdfRef.current.setPage(page);
@@ -37,7 +41,8 @@ export function PdfView({
       horizontal={isPaged}
       enablePaging={isPaged}
       fitPolicy={isPaged ? FIT_PAGE : FIT_WIDTH}
-      scale={scale}
+      page={zoom.page}
+      scale={zoom.scale}
       maxScale={maxScale}
       renderActivityIndicator={() => null}
       onLoadComplete={(pageCount) => onLoad({ pageCount })}

@@ -19,6 +19,8 @@ export function AppText({ variant = 'body', weight, color, align, style, ...text
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Unlike View, Text does not translate `aria-live` for Android.
+      accessibilityLiveRegion={textProps['aria-live']}
       style={[
         textStyles[variant],
         { color: color ?? DEFAULT_COLORS[variant] ?? colors.heading, textAlign: align },

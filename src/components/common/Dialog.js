@@ -17,11 +17,18 @@ export function Dialog({
   isBusy = false,
   onConfirm,
   onCancel,
+  onDismissed,
 }) {
   const iconColors = isDestructive ? { color: colors.danger, fill: tones.red.fill } : {};
 
   return (
-    <Overlay isVisible={isVisible} label={title} onClose={onCancel} style={styles.overlay}>
+    <Overlay
+      isVisible={isVisible}
+      label={title}
+      onClose={onCancel}
+      onDismissed={onDismissed}
+      style={styles.overlay}
+    >
       <View style={styles.dialog}>
         {icon ? <IconCircle name={icon} size={52} {...iconColors} /> : null}
         <AppText role="heading" variant="h4">

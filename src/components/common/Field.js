@@ -2,8 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme/index.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
+import { useAnnouncement } from './useAnnouncement.js';
 
 export function FieldError({ message }) {
+  useAnnouncement(message);
+
   return (
     <View role="alert" aria-live="polite" accessible style={styles.error}>
       <Icon name="alert-circle-outline" color={colors.danger} />

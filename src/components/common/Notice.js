@@ -3,6 +3,7 @@ import { radii, spacing, tones } from '../../theme/index.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
+import { useAnnouncement } from './useAnnouncement.js';
 
 /** An inline message. `tone` is a key of the theme's `tones`; `action` holds Button props. */
 export function Notice({
@@ -14,6 +15,7 @@ export function Notice({
   style,
 }) {
   const { text, fill } = tones[tone];
+  useAnnouncement(tone === 'red' ? (message ?? title) : null);
 
   return (
     <View

@@ -23,6 +23,8 @@ const TYPE_OPTIONS = Object.entries(QUESTION_TYPE_LABELS).map(([value, label]) =
 /** Edits `question`, or a new question when it has no `id`. */
 export function QuestionSheet({ question, onSubmit, onClose }) {
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  // iOS strands a sheet that closes while it is still presenting a dialog.
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(questionContentSchema),
     defaultValues: {
@@ -58,13 +60,14 @@ export function QuestionSheet({ question, onSubmit, onClose }) {
       {typeField.value === 'choice' && <OptionFields control={control} />}
       <AnswerPreview control={control} />
       <Dialog
-        isVisible={isConfirmingClose}
+        isVisible={isConfirmingClose && !isDiscarding}
         isDestructive
         title="Discard what you typed?"
         message="Your changes to this question will be lost."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
-        onConfirm={onClose}
+        onConfirm={() => setIsDiscarding(true)}
+        onDismissed={isDiscarding ? onClose : undefined}
         onCancel={() => setIsConfirmingClose(false)}
       />
     </Sheet>
