@@ -3,7 +3,7 @@ import { defineTrigger } from '../core/definitions.js';
 import { getRecord } from '../core/documents.js';
 
 function addMessageTime(messageTimes = [], time) {
-  return [...new Set([...messageTimes, time])]
+  return [...messageTimes, time]
     .sort((first, second) => first - second)
     .slice(-RECENT_MESSAGE_COUNT);
 }
@@ -15,6 +15,7 @@ export async function addMessageToThread(context, { threadId, senderId, body, cr
     const thread = await getRecord(reference, transaction);
     const sender = senderId === thread?.landlordId ? thread.landlord : thread?.tenant;
     if (!sender || sender.isDeleted) return;
+    if (thread.recentMessageTimes[senderId]?.includes(createdAt)) return;
 
     const isLatest = thread.lastMessageAt === null || createdAt >= thread.lastMessageAt;
     transaction.update(reference, {
