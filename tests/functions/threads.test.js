@@ -86,6 +86,15 @@ describe('openThread', () => {
     ).rejects.toMatchObject({ code: 'not-connected' });
   });
 
+  test('ignores an invite that a block suppressed', async () => {
+    const { tenant, viewing, input } = await createInvitedMembers('sent');
+    await context.firestore.doc(`invites/${viewing.invites[0].id}`).update({ isSuppressed: true });
+
+    await expect(callHandler(context, tenant, 'openThread', input)).rejects.toMatchObject({
+      code: 'not-connected',
+    });
+  });
+
   test('refuses a caller who is not one of the members', async () => {
     const { input } = await createInvitedMembers('accepted');
     const stranger = await createTestUser(context);

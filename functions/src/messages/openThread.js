@@ -6,7 +6,7 @@ import { createPersonSummary } from '../../domain/users.js';
 import { defineCallable } from '../core/definitions.js';
 import { getRecord, listRecords } from '../core/documents.js';
 
-/** The latest invite to the property that belongs to the tenant, in any status. */
+/** The latest invite to the property that the tenant can see, in any status. */
 async function findInvite(context, caller, { propertyId, landlordId, tenantId }) {
   const propertyInvites = context.firestore
     .collection('invites')
@@ -17,7 +17,8 @@ async function findInvite(context, caller, { propertyId, landlordId, tenantId })
   if (caller.userId === tenantId && caller.isEmailVerified) {
     invites.push(...(await listRecords(propertyInvites.where('email', '==', caller.email))));
   }
-  return invites.sort((first, second) => second.startsAt - first.startsAt)[0] ?? null;
+  const visibleInvites = invites.filter((invite) => !invite.isSuppressed);
+  return visibleInvites.sort((first, second) => second.startsAt - first.startsAt)[0] ?? null;
 }
 
 async function getMemberSummary(context, transaction, userId) {

@@ -142,6 +142,20 @@ describe('after the end', () => {
     ]);
   });
 
+  test('offers to save a screenshot that was not sent', async () => {
+    const services = createNoteServices();
+    await services.outbox.addRefused({
+      collectionName: 'screenshots',
+      documentId: 'screenshot',
+      operation: 'put',
+      fields: { viewingId: 'viewing', storageKey: 'key', roomTag: 'garden', videoOffsetSec: 1 },
+    });
+
+    await renderUnsentNotes(services, 'tenant');
+
+    expect(screen.getByRole('button', { name: 'Save to Photos' })).toBeOnTheScreen();
+  });
+
   test('lets the host choose the tenant who gets an unsent comment', async () => {
     const services = createNoteServices();
     await services.outbox.addRefused({

@@ -21,7 +21,6 @@ function UnsentScreenshot({ screenshot }) {
 
   return (
     <>
-      {' '}
       <UnsentNoteRow
         leading={<StoredImage storageKey={screenshot.storageKey} style={styles.thumbnail} />}
         caption={`Screenshot at ${formatVideoOffset(screenshot.videoOffsetSec)}`}
