@@ -9,7 +9,7 @@ export function useReminderNavigation({ navigationRef, stage }) {
   useEffect(() => {
     if (stage !== 'home') return undefined;
     return localNotifications.subscribeToTaps(({ viewingId }) => {
-      if (navigationRef.getCurrentRoute()?.name === 'LiveViewing') {
+      if (navigationRef.getRootState().routes.some(({ name }) => name === 'LiveViewing')) {
         showToast('Your next viewing starts soon. Leave this one to open its lobby.');
       } else {
         navigationRef.navigate('Lobby', { viewingId });

@@ -5,7 +5,7 @@ import { removeStoredFiles } from '../../functions/src/media/storedFiles.js';
 import { runReport } from '../../functions/src/reports/runReport.js';
 import { finishViewing } from '../../functions/src/viewings/endViewing.js';
 import { createImageBytes } from '../fixtures/media.js';
-import { createFeedback } from '../fixtures/notes.js';
+import { createComment, createFeedback } from '../fixtures/notes.js';
 import {
   addTenantNotes,
   createLiveViewing,
@@ -61,6 +61,19 @@ test('prints nothing of another tenant', async () => {
   const { text } = await readReportPdf(context, fixture.reportId);
   expect(text).not.toContain('Rival');
   expect(text).toMatch(/Not rated.*No screenshots.*Not answered/);
+});
+
+test("omits the host's notes for a tenant who was removed from the viewing", async () => {
+  const fixture = await createLiveViewing(context);
+  const { viewing, host } = fixture;
+  await context.firestore.doc(`viewings/${viewing.id}`).update({ participantIds: [host.userId] });
+  await createComment(context, { viewingId: viewing.id, authorId: host.userId, text: 'Door code' });
+
+  await generateReport(fixture);
+
+  const { text } = await readReportPdf(context, fixture.reportId);
+  expect(text).not.toContain('Door code');
+  expect(text).toContain('The landlord’s notes are left out');
 });
 
 test("averages the tenant's ratings of this property only", async () => {

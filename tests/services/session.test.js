@@ -60,3 +60,11 @@ test('signs out when the account is deleted on another device', async () => {
   await waitUntil(() => session.getState().status !== 'signedIn');
   expect(session.getState().status).toBe('signedOut');
 });
+
+test('counts an unsaved questionnaire as unsent, so that sign-out asks first', async () => {
+  const device = await startTestDevice(await createTestUser(context));
+
+  await device.services.questionnaires.saveDraft('property-1', []);
+
+  expect(device.services.questionnaires.unsent.getState().count).toBe(1);
+});

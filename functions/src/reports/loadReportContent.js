@@ -8,6 +8,7 @@ import { getRecord, listRecords } from '../core/documents.js';
  * @property {string} tenantName
  * @property {string} hostName
  * @property {boolean} isHostDeleted
+ * @property {boolean} isTenantRemoved The tenant joined, then declined or was revoked.
  * @property {number} viewedAt
  * @property {number} generatedAt
  * @property {string} timeZone
@@ -56,15 +57,17 @@ function joinAnswers(questions, answers) {
 /** @returns {Promise<ReportContent>} */
 export async function loadReportContent(context, report) {
   const { viewingId, tenantId, hostId, propertyId, property, host } = report;
-  // Account deletion marks the report first and removes the host's documents afterwards.
   const [viewing, tenantNotes, hostNotes, answers, propertyFeedback] = await Promise.all([
     getRecord(context.firestore.doc(`viewings/${viewingId}`)),
     listNotes(context, report, tenantId),
-    host.isDeleted ? { comments: [], screenshots: [] } : listNotes(context, report, hostId),
+    listNotes(context, report, hostId),
     listMatching(context, 'answers', { viewingId, tenantId }),
     listMatching(context, 'feedback', { propertyId, tenantId }),
   ]);
   if (!viewing) throw new AppError('not-found', `Viewing ${viewingId} does not exist`);
+  const isTenantRemoved = !viewing.participantIds.includes(tenantId);
+  // Account deletion marks the report first and removes the host's documents afterwards.
+  const canSeeHostNotes = !host.isDeleted && !isTenantRemoved;
   const feedback = propertyFeedback.find((record) => record.viewingId === viewingId);
 
   return {
@@ -72,6 +75,7 @@ export async function loadReportContent(context, report) {
     tenantName: report.tenant.displayName,
     hostName: host.displayName,
     isHostDeleted: host.isDeleted,
+    isTenantRemoved,
     viewedAt: report.viewedAt,
     generatedAt: context.getNow(),
     timeZone: viewing.timeZone,
@@ -80,8 +84,8 @@ export async function loadReportContent(context, report) {
     avgRating: getAverageRating(propertyFeedback.map(({ rating }) => rating)),
     ratingCount: propertyFeedback.length,
     ...tenantNotes,
-    hostComments: hostNotes.comments,
-    hostScreenshots: hostNotes.screenshots,
+    hostComments: canSeeHostNotes ? hostNotes.comments : [],
+    hostScreenshots: canSeeHostNotes ? hostNotes.screenshots : [],
     listingPhotos: host.isDeleted ? [] : viewing.listingPhotos,
     shownRooms: viewing.shownRooms,
     answers: joinAnswers(viewing.questions, answers),

@@ -3,13 +3,14 @@ import { ROOM_LABELS, ROOM_TAGS } from '../../../functions/domain/rooms.js';
 import { spacing } from '../../theme/index.js';
 import { Chip } from '../common/Chip.js';
 
-export function RoomChips({ value, onChoose, isDark = false }) {
+/** `isOptional` adds "No room", whose value is null. */
+export function RoomChips({ value, onChoose, isOptional = false, isDark = false }) {
   return (
     <View role="radiogroup" aria-label="Room" style={styles.rooms}>
-      {ROOM_TAGS.map((roomTag) => (
+      {(isOptional ? [...ROOM_TAGS, null] : ROOM_TAGS).map((roomTag) => (
         <Chip
-          key={roomTag}
-          label={ROOM_LABELS[roomTag]}
+          key={String(roomTag)}
+          label={ROOM_LABELS[roomTag] ?? 'No room'}
           isSelected={roomTag === value}
           isDark={isDark}
           onPress={() => onChoose(roomTag)}

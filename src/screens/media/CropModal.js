@@ -12,7 +12,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { useServices } from '../../hooks/useServices.js';
 import { colors, spacing } from '../../theme/index.js';
-import { clampCropRect, getRotatedSize } from '../../utils/cropGeometry.js';
+import { getRotatedSize } from '../../utils/cropGeometry.js';
 import { CropStage } from './CropStage.js';
 
 const ASPECT_PRESETS = [
@@ -32,7 +32,7 @@ function CropEditor({ localFile, fixedAspectRatio, onCancel, onDone }) {
   const rotatedSize = getRotatedSize(localFile, rotation);
 
   const cropAction = useAction(async () => {
-    const cropRect = clampCropRect(cropRef.current.crop().crop, rotatedSize);
+    const cropRect = cropRef.current.crop().crop;
     await onDone(await mediaImporter.cropImage(localFile, { rotation, cropRect }));
   });
 

@@ -10,7 +10,9 @@ import { formatDay, formatTime } from '../../utils/dates.js';
 export function EditAnswersRow({ viewing }) {
   const navigation = useNavigation();
   const now = useNow(MINUTE_MS);
-  if (viewing.questions.length === 0 || !canEditAnswers(viewing, now)) return null;
+  // A viewing from the cache may not have ended yet.
+  const isEditable = viewing.status === 'ended' && canEditAnswers(viewing, now);
+  if (!isEditable || viewing.questions.length === 0) return null;
   const closesAt = viewing.endedAt + ANSWER_EDIT_WINDOW_MS;
 
   return (

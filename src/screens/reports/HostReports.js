@@ -1,20 +1,14 @@
 import { formatCount } from '../../../functions/domain/text.js';
-import { Card, ListCard } from '../../components/common/Card.js';
+import { Card } from '../../components/common/Card.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { QueryState } from '../../components/common/QueryState.js';
 import { SectionHeader } from '../../components/common/SectionHeader.js';
 import { PropertyRow } from '../../components/properties/PropertyRow.js';
-import { TenantReportRow } from '../../components/reports/TenantReportRow.js';
+import { TenantReportList } from '../../components/reports/TenantReportList.js';
 import { useMediaUrlPrefetch } from '../../hooks/media/useMediaUrlPrefetch.js';
 import { useViewingReports } from '../../hooks/reports/useViewingReports.js';
 import { formatTimeRange } from '../../utils/dates.js';
 import { UnsentNotes } from '../notes/UnsentNotes.js';
-
-function sortByTenantName(reports) {
-  return [...reports].sort((first, second) =>
-    first.tenant.displayName.localeCompare(second.tenant.displayName),
-  );
-}
 
 /** The reports of an ended viewing, by tenant. */
 export function HostReports({ viewing, onOpenReport }) {
@@ -47,15 +41,7 @@ export function HostReports({ viewing, onOpenReport }) {
               title="Reports by tenant"
               detail={formatCount(reports.length, 'report')}
             />
-            <ListCard>
-              {sortByTenantName(reports).map((report) => (
-                <TenantReportRow
-                  key={report.id}
-                  report={report}
-                  onPress={() => onOpenReport(report)}
-                />
-              ))}
-            </ListCard>
+            <TenantReportList reports={reports} onOpenReport={onOpenReport} />
           </>
         )}
       </QueryState>

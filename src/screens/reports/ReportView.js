@@ -52,7 +52,14 @@ function PdfActions({ pdf: { file, save, share } }) {
   );
 }
 
-/** An existing report in any state. `viewing` is undefined until it has loaded. */
+function getViewingSummary({ viewingId, propertyId, hostId, host }) {
+  return { id: viewingId, propertyId, hostId, host, status: 'ended', questions: [] };
+}
+
+/**
+ * An existing report in any state. `viewing` is undefined until it has loaded, and stays so for a
+ * tenant who was removed from it.
+ */
 export function ReportView({ report, viewing }) {
   const isHost = useSession().userId === report.hostId;
   const pdf = useReportPdf(report);
@@ -66,7 +73,7 @@ export function ReportView({ report, viewing }) {
       footer={hasActions && <PdfActions pdf={pdf} />}
     >
       <ReportHero report={report} />
-      {viewing && <UnsentNotes viewing={viewing} />}
+      <UnsentNotes viewing={viewing ?? getViewingSummary(report)} />
       {status === 'preparing' && <ReportProgress report={report} />}
       {status === 'failed' && <ReportFailure report={report} />}
       {status === 'updating' && (

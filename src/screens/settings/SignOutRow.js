@@ -1,16 +1,9 @@
 import { useState } from 'react';
-import { formatCount } from '../../../functions/domain/text.js';
-import { Dialog } from '../../components/common/Dialog.js';
 import { ListRow } from '../../components/common/ListRow.js';
+import { SignOutDialog } from '../../components/users/SignOutDialog.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useConnectivity } from '../../hooks/useConnectivity.js';
 import { useSession } from '../../hooks/useSession.js';
-
-function describeUnsentItems(unsentCount) {
-  if (unsentCount === 0) return 'Everything has now been sent, so nothing will be lost.';
-  const subject = formatCount(unsentCount, 'item hasn’t', 'items haven’t');
-  return `${subject} been sent yet. Signing out deletes unsent messages, notes, uploads and property changes from this phone.`;
-}
 
 /** Signs out at once, unless that would discard something unsent. */
 export function SignOutRow() {
@@ -27,14 +20,9 @@ export function SignOutRow() {
         trailing={null}
         onPress={() => (unsentCount > 0 ? setIsConfirming(true) : signOutAction.run())}
       />
-      <Dialog
+      <SignOutDialog
         isVisible={isConfirming}
-        icon="cloud-alert-outline"
-        title="Sign out now?"
-        message={describeUnsentItems(unsentCount)}
-        confirmLabel="Sign out anyway"
-        cancelLabel="Stay signed in"
-        isDestructive
+        unsentCount={unsentCount}
         onConfirm={() => signOutAction.run()}
         onCancel={() => setIsConfirming(false)}
       />

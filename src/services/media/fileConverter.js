@@ -12,26 +12,10 @@ import {
   PNG_MIME_TYPE,
   UPLOAD_KINDS,
 } from '../../../functions/domain/media.js';
+import { clampCropRect, getRotatedSize } from '../../utils/cropGeometry.js';
 
 // Older phones have no decoder for these, which says nothing about the file.
 const OPTIONAL_FORMATS = ['heic', 'avif'];
-
-function clamp(value, minimum, maximum) {
-  return Math.min(Math.max(Math.round(value), minimum), maximum);
-}
-
-/** Android throws for a rectangle that exceeds the image by even a rounding error. */
-function clampCropRect(cropRect, { width, height }, rotation) {
-  const [maxWidth, maxHeight] = rotation % 180 === 0 ? [width, height] : [height, width];
-  const originX = clamp(cropRect.originX, 0, maxWidth - 1);
-  const originY = clamp(cropRect.originY, 0, maxHeight - 1);
-  return {
-    originX,
-    originY,
-    width: clamp(cropRect.width, 1, maxWidth - originX),
-    height: clamp(cropRect.height, 1, maxHeight - originY),
-  };
-}
 
 /** Validates files and turns them into LocalFiles. */
 export function createFileConverter({ adapters, localFiles }) {
@@ -77,7 +61,7 @@ export function createFileConverter({ adapters, localFiles }) {
       mimeType: file.mimeType,
       uri,
       rotation,
-      cropRect: cropRect && clampCropRect(cropRect, file, rotation),
+      cropRect: cropRect && clampCropRect(cropRect, getRotatedSize(file, rotation)),
       longEdgePx: Math.max(file.width, file.height),
     });
   }

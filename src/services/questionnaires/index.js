@@ -1,5 +1,8 @@
 import { collection, doc, query, serverTimestamp, where } from 'firebase/firestore';
+import { createStore } from 'zustand/vanilla';
 import { normalizeQuestions } from '../../../functions/domain/questionnaires.js';
+
+const DRAFT_KEY_PREFIX = 'questionnaireDraft:';
 
 export function createQuestionnaireServices({
   firestore,
@@ -9,10 +12,19 @@ export function createQuestionnaireServices({
   userId,
 }) {
   const getReference = (propertyId) => doc(firestore, 'questionnaires', propertyId);
-  const getDraftKey = (propertyId) => `questionnaireDraft:${propertyId}`;
-  const discardDraft = (propertyId) => storage.remove(getDraftKey(propertyId));
+  const getDraftKey = (propertyId) => DRAFT_KEY_PREFIX + propertyId;
+  const unsent = createStore(() => ({ count: 0 }));
+
+  async function countDrafts() {
+    unsent.setState({ count: (await storage.listKeys(DRAFT_KEY_PREFIX)).length });
+  }
+
+  const discardDraft = (propertyId) => storage.remove(getDraftKey(propertyId)).then(countDrafts);
 
   const questionnaires = {
+    unsent,
+    start: countDrafts,
+
     observeQuestionnaire: (propertyId) => queryCache.observeDocument(getReference(propertyId)),
 
     observeOwnQuestionnaires: () =>
@@ -35,7 +47,8 @@ export function createQuestionnaireServices({
 
     /** Resolves to the unsaved questions of a property, or null. */
     loadDraft: (propertyId) => storage.get(getDraftKey(propertyId)),
-    saveDraft: (propertyId, questions) => storage.set(getDraftKey(propertyId), questions),
+    saveDraft: (propertyId, questions) =>
+      storage.set(getDraftKey(propertyId), questions).then(countDrafts),
     discardDraft,
   };
 

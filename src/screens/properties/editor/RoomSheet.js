@@ -1,9 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-import { ROOM_LABELS, ROOM_TAGS } from '../../../../functions/domain/rooms.js';
-import { Chip } from '../../../components/common/Chip.js';
+import { StyleSheet } from 'react-native';
 import { Sheet } from '../../../components/common/Sheet.js';
 import { StoredImage } from '../../../components/media/StoredImage.js';
-import { radii, spacing } from '../../../theme/index.js';
+import { RoomChips } from '../../../components/notes/RoomChips.js';
+import { radii } from '../../../theme/index.js';
 
 export function RoomSheet({ isVisible, photo, onChoose, onClose }) {
   function chooseRoom(roomTag) {
@@ -18,21 +17,11 @@ export function RoomSheet({ isVisible, photo, onChoose, onClose }) {
         localFile={photo?.localFile}
         style={styles.photo}
       />
-      <View role="radiogroup" aria-label="Room" style={styles.rooms}>
-        {[...ROOM_TAGS, null].map((roomTag) => (
-          <Chip
-            key={String(roomTag)}
-            label={ROOM_LABELS[roomTag] ?? 'No room'}
-            isSelected={roomTag === photo?.roomTag}
-            onPress={() => chooseRoom(roomTag)}
-          />
-        ))}
-      </View>
+      <RoomChips isOptional value={photo?.roomTag} onChoose={chooseRoom} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   photo: { aspectRatio: 2.2, borderRadius: radii.control },
-  rooms: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

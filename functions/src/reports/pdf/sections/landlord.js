@@ -6,15 +6,20 @@ import { createCaptureTile, createGallery } from './gallery.js';
 
 const TITLE = 'From the landlord';
 
+function getEmptyText({ isHostDeleted, isTenantRemoved }) {
+  if (isHostDeleted)
+    return 'The landlord has deleted their account, along with their photos and comments.';
+  if (isTenantRemoved)
+    return 'The landlord’s notes are left out, because the invitation ended before the viewing did.';
+  return 'The landlord added no comments or screenshots.';
+}
+
 export function createLandlordSection(typesetter, content) {
-  const { hostComments, hostScreenshots, isHostDeleted, images } = content;
+  const { hostComments, hostScreenshots, images } = content;
   const aside = hostComments.length > 0 ? 'Video time' : '';
   const heading = createHeading(typesetter, TITLE, { aside });
   if (hostComments.length === 0 && hostScreenshots.length === 0) {
-    const text = isHostDeleted
-      ? 'The landlord has deleted their account, along with their photos and comments.'
-      : 'The landlord added no comments or screenshots.';
-    return [heading, createEmptyNotice(typesetter, text)];
+    return [heading, createEmptyNotice(typesetter, getEmptyText(content))];
   }
 
   const tiles = hostScreenshots.map((screenshot) =>
