@@ -46,7 +46,7 @@ export function canEditAnswers(viewing, now) {
 
 /** `{ displayName, isDeleted }` of a comment's author. Tenants know each other by first name. */
 export function getCommentAuthor(viewing, authorId) {
-  const participant = viewing.participants[authorId];
+  const participant = viewing.participants?.[authorId];
   if (!participant) return { displayName: 'Former guest', isDeleted: true };
   const displayName = participant.isDeleted ? DELETED_USER_NAME : participant.firstName;
   return { displayName, isDeleted: participant.isDeleted };

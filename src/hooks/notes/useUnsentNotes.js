@@ -2,7 +2,11 @@ import { applyEntries, isUndelivered } from '../../utils/outboxRecords.js';
 import { useOutboxEntries } from '../outbox/useOutboxEntries.js';
 import { useAction } from '../useAction.js';
 import { useServices } from '../useServices.js';
-import { useInterruptedDraft } from './useComments.js';
+import {
+  getCommentDraftKey,
+  getRatingNoteDraftKey,
+  useInterruptedDraft,
+} from './useInterruptedDraft.js';
 import { useScreenshots } from './useScreenshots.js';
 
 function useUndeliveredRecords(collectionName, viewingId) {
@@ -12,7 +16,13 @@ function useUndeliveredRecords(collectionName, viewingId) {
 /** What the user noted in a viewing and the server does not have, by kind. */
 export function useUnsentNotes(viewing) {
   const viewingId = viewing.id;
-  useInterruptedDraft(viewing);
+  const { comments, responses } = useServices();
+  useInterruptedDraft(viewing, getCommentDraftKey(viewing), (draft) =>
+    comments.keepInterruptedDraft(viewing, draft),
+  );
+  useInterruptedDraft(viewing, getRatingNoteDraftKey(viewing), ({ rating, text }) =>
+    responses.keepInterruptedFeedback(viewing, { rating, note: text }),
+  );
 
   return {
     comments: useUndeliveredRecords('comments', viewingId),

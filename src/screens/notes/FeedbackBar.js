@@ -11,7 +11,6 @@ import { PressableArea } from '../../components/common/PressableArea.js';
 import { StarRating } from '../../components/common/StarRating.js';
 import { SendStatus } from '../../components/messages/SendStatus.js';
 import { useFeedback } from '../../hooks/notes/useFeedback.js';
-import { useDraft } from '../../hooks/outbox/useDraft.js';
 import { useOutboxActions } from '../../hooks/outbox/useOutboxActions.js';
 import { colors, sizes, spacing } from '../../theme/index.js';
 import { FeedbackNoteSheet } from './FeedbackNoteSheet.js';
@@ -32,12 +31,10 @@ function ThumbButton({ icon, label, isSelected, onPress }) {
 
 /** Thumbs, stars and a note. `isHidden` frees its height but keeps the note sheet mounted. */
 export function FeedbackBar({ viewing, isHidden }) {
-  const { feedback, saveFeedback } = useFeedback(viewing);
+  const { feedback, noteText, saveRating, setNoteText, saveNote } = useFeedback(viewing);
   const { retry } = useOutboxActions();
   const [isNoteOpen, setIsNoteOpen] = useState(false);
-  const [typedNote, setTypedNote] = useDraft(`ratingNote:${viewing.id}`);
   const { rating, sendState = 'sent' } = feedback;
-  const note = typedNote ?? feedback.note ?? '';
   const isRated = rating !== null;
 
   return (
@@ -68,23 +65,23 @@ export function FeedbackBar({ viewing, isHidden }) {
               icon="thumb-up"
               label="Thumbs up"
               isSelected={rating >= THUMBS_UP_RATING}
-              onPress={() => saveFeedback({ rating: THUMBS_UP_RATING })}
+              onPress={() => saveRating(THUMBS_UP_RATING)}
             />
             <ThumbButton
               icon="thumb-down"
               label="Thumbs down"
               isSelected={isRated && rating <= THUMBS_DOWN_RATING}
-              onPress={() => saveFeedback({ rating: THUMBS_DOWN_RATING })}
+              onPress={() => saveRating(THUMBS_DOWN_RATING)}
             />
           </View>
-          <StarRating value={rating} onChange={(value) => saveFeedback({ rating: value })} />
+          <StarRating value={rating} onChange={saveRating} />
         </View>
       </View>
       <FeedbackNoteSheet
         isVisible={isNoteOpen}
-        note={note}
-        onChangeNote={setTypedNote}
-        onSave={() => saveFeedback({ note })}
+        note={noteText}
+        onChangeNote={setNoteText}
+        onSave={saveNote}
         onClose={() => setIsNoteOpen(false)}
       />
     </>

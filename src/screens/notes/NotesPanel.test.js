@@ -43,6 +43,7 @@ function createNoteServices({ feedback = null } = {}) {
       observeAnswers: () => emptyQuery,
       saveFeedback: createAction(),
       saveAnswer: createAction(),
+      keepInterruptedFeedback: createAction(),
     },
     screenshots: { observeScreenshots: () => emptyQuery },
     threads: { sendCommentAsMessage: createAction() },
@@ -108,6 +109,16 @@ describe('the panel', () => {
     expect(responses.saveFeedback).toHaveBeenCalledWith(VIEWING, { id: 'a', rating, note: 'Cosy' });
   });
 
+  test('clears the draft of a rating note once it is saved', async () => {
+    const { composerDrafts } = await renderPanel({ feedback: { id: 'a', rating: 3, note: null } });
+    await press('button', 'Add a note');
+    await userEvent.paste(screen.getByLabelText('Note'), 'Cosy');
+
+    await press('button', 'Save note');
+
+    await waitFor(() => expect(composerDrafts.getState().drafts).toEqual({}));
+  });
+
   test('saves an answer as it is typed', async () => {
     const { responses } = await renderPanel();
     await press('tab', 'Questions');
@@ -126,9 +137,25 @@ describe('the panel', () => {
 });
 
 describe('after the end', () => {
-  function renderUnsentNotes(services, userId) {
-    const Screen = () => <UnsentNotes viewing={ENDED_VIEWING} />;
+  function renderUnsentNotes(services, userId, viewing = ENDED_VIEWING) {
+    const Screen = () => <UnsentNotes viewing={viewing} />;
     return renderScreen(Screen, { services, user: { userId }, routeNames: ['Thread'] });
+  }
+
+  function addRefusedComment({ outbox }, authorId) {
+    const fields = {
+      viewingId: 'viewing',
+      authorId,
+      category: 'other',
+      videoOffsetSec: 1,
+      text: 'Hi',
+    };
+    return outbox.addRefused({
+      collectionName: 'comments',
+      documentId: 'a',
+      operation: 'create',
+      fields,
+    });
   }
 
   test('keeps a comment that was still being typed', async () => {
@@ -140,6 +167,27 @@ describe('after the end', () => {
     expect(services.comments.keepInterruptedDraft.mock.calls).toEqual([
       [ENDED_VIEWING, { text: 'Is the boiler' }],
     ]);
+  });
+
+  test('keeps a rating note that was still being typed', async () => {
+    const services = createNoteServices();
+    services.composerDrafts.setDraft('ratingNote:viewing', { text: 'Cosy', rating: 4 });
+
+    await renderUnsentNotes(services, 'tenant');
+
+    expect(services.responses.keepInterruptedFeedback.mock.calls).toEqual([
+      [ENDED_VIEWING, { rating: 4, note: 'Cosy' }],
+    ]);
+  });
+
+  test('offers Send as message to a tenant who can no longer read the viewing', async () => {
+    const services = createNoteServices();
+    await addRefusedComment(services, 'tenant');
+    const viewing = { id: 'viewing', hostId: 'host', status: 'ended', questions: [] };
+
+    await renderUnsentNotes(services, 'tenant', viewing);
+
+    expect(screen.getByRole('button', { name: 'Send as message' })).toBeOnTheScreen();
   });
 
   test('offers to save a screenshot that was not sent', async () => {
@@ -158,18 +206,7 @@ describe('after the end', () => {
 
   test('lets the host choose the tenant who gets an unsent comment', async () => {
     const services = createNoteServices();
-    await services.outbox.addRefused({
-      collectionName: 'comments',
-      documentId: 'comment',
-      operation: 'create',
-      fields: {
-        viewingId: 'viewing',
-        authorId: 'host',
-        category: 'other',
-        videoOffsetSec: 1,
-        text: 'Hi',
-      },
-    });
+    await addRefusedComment(services, 'host');
     const { navigation } = await renderUnsentNotes(services, 'host');
 
     await press('button', 'Send as message');

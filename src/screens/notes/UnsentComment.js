@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { COMMENT_CATEGORY_LABELS } from '../../../functions/domain/notes.js';
+import { COMMENT_CATEGORY_LABELS, getCommentAuthor } from '../../../functions/domain/notes.js';
 import { formatVideoOffset } from '../../../functions/domain/time.js';
 import { ActionSheet } from '../../components/common/ActionSheet.js';
 import { useSendCommentAsMessage } from '../../hooks/notes/useUnsentNotes.js';
@@ -9,7 +9,9 @@ import { UnsentNoteRow } from './UnsentNoteRow.js';
 
 /** The tenants whose thread can take the comment: the author's own, or any for the host. */
 function getThreadTenantIds(viewing, authorId) {
-  const isActive = (userId) => viewing.participants[userId]?.isDeleted === false;
+  // A revoked tenant cannot read the viewing, and so has no `participants`.
+  const isActive = (userId) =>
+    !viewing.participants || viewing.participants[userId]?.isDeleted === false;
   if (authorId === viewing.hostId) return viewing.joinedTenantIds.filter(isActive);
   return isActive(viewing.hostId) ? [authorId] : [];
 }
@@ -41,7 +43,7 @@ export function UnsentComment({ viewing, comment }) {
         isVisible={isChoosingTenant}
         title="Send to"
         actions={tenantIds.map((tenantId) => ({
-          label: viewing.participants[tenantId]?.firstName,
+          label: getCommentAuthor(viewing, tenantId).displayName,
           icon: 'account-outline',
           onPress: () => send.run(comment, tenantId),
         }))}

@@ -72,7 +72,7 @@ function UnsentRating({ feedback: { rating, note, entryId } }) {
 
   return (
     <UnsentNoteRow
-      caption="Rating"
+      caption={note ? 'Note on your rating' : 'Rating'}
       text={[`${rating} of ${MAX_RATING}`, note].filter(Boolean).join(' · ')}
       onDelete={() => discard(entryId)}
     />

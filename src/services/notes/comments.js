@@ -38,6 +38,6 @@ export function createCommentService({ firestore, queryCache, outbox, adapters, 
 
     /** Keeps a draft that the end of `viewing` interrupted, as a comment that was not sent. */
     keepInterruptedDraft: (viewing, draft) =>
-      outbox.addRefused(createWrite(viewing, draft, viewing.endedAt)),
+      outbox.addRefused(createWrite(viewing, draft, viewing.endedAt ?? Date.now())),
   };
 }

@@ -6,6 +6,16 @@ const TYPING_DELAY_MS = 800;
 
 /** A tenant's questionnaire answers and rating. A newer value replaces one that is still queued. */
 export function createResponseService({ firestore, queryCache, outbox, userId: tenantId }) {
+  function createFeedbackWrite({ id: viewingId, propertyId }, { rating, note }) {
+    return {
+      collectionName: 'feedback',
+      documentId: getFeedbackId({ viewingId, tenantId }),
+      operation: 'put',
+      timestampField: 'updatedAt',
+      fields: { viewingId, tenantId, propertyId, rating, note: note?.trim() || null },
+    };
+  }
+
   return {
     observeAnswers(viewingId) {
       return queryCache.observeQuery(
@@ -36,14 +46,10 @@ export function createResponseService({ firestore, queryCache, outbox, userId: t
       });
     },
 
-    saveFeedback({ id: viewingId, propertyId }, { rating, note }) {
-      return outbox.enqueue({
-        collectionName: 'feedback',
-        documentId: getFeedbackId({ viewingId, tenantId }),
-        operation: 'put',
-        timestampField: 'updatedAt',
-        fields: { viewingId, tenantId, propertyId, rating, note: note?.trim() || null },
-      });
-    },
+    saveFeedback: (viewing, feedback) => outbox.enqueue(createFeedbackWrite(viewing, feedback)),
+
+    /** Keeps a note that the end of `viewing` interrupted, as feedback that was not sent. */
+    keepInterruptedFeedback: (viewing, feedback) =>
+      outbox.addRefused(createFeedbackWrite(viewing, feedback)),
   };
 }

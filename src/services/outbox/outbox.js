@@ -117,7 +117,10 @@ export function createOutbox({ storage, network, writeEntry, createId }) {
     /** Keeps `write` on the device without an attempt, because the rules would deny it. */
     addRefused(write) {
       const entry = createEntry(write, { entryId: createId(), now: Date.now() });
-      return entryStore.update((entries) => [...entries, { ...entry, status: 'refused' }]);
+      return entryStore.update((entries) => [
+        ...entries.filter((other) => !isSameDocument(other, write)),
+        { ...entry, status: 'refused' },
+      ]);
     },
 
     discard(entryId) {
