@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../hooks/useServices.js';
+import { showToast } from '../utils/toast.js';
 
 /** Opens a pending invite link: once as a preview while signed out, and once more from Home. */
 export function useInviteLinkNavigation({ navigationRef, stage }) {
@@ -8,15 +9,25 @@ export function useInviteLinkNavigation({ navigationRef, stage }) {
   const pendingLink = useStore(inviteLinks, (state) => state.pendingLink);
 
   useEffect(() => {
-    if (!pendingLink) return;
+    if (!pendingLink) return undefined;
     const { inviteId, token, isPreviewed } = pendingLink;
 
-    if (stage === 'home') {
-      inviteLinks.clearPendingLink();
-      navigationRef.navigate('Invite', { inviteId, token });
-    } else if (stage === 'signedOut' && !isPreviewed) {
+    if (stage === 'signedOut' && !isPreviewed) {
       inviteLinks.keepUntilSignIn(pendingLink);
       navigationRef.navigate('Invite', { inviteId, token });
     }
+    if (stage !== 'home') return undefined;
+
+    const isInCall = () =>
+      navigationRef.getRootState().routes.some(({ name }) => name === 'LiveViewing');
+    function openInviteOutsideCall() {
+      if (isInCall() || inviteLinks.getState().pendingLink !== pendingLink) return;
+      inviteLinks.clearPendingLink();
+      navigationRef.navigate('Invite', { inviteId, token });
+    }
+
+    if (isInCall()) showToast('Your invitation will open when you leave this viewing.');
+    openInviteOutsideCall();
+    return navigationRef.addListener('state', openInviteOutsideCall);
   }, [inviteLinks, navigationRef, pendingLink, stage]);
 }

@@ -219,6 +219,22 @@ describe('recipients who get nothing', () => {
     expect(await listMail(testbed.tenant.email)).toEqual([]);
   });
 
+  test('Resend restores a suppressed invite after an unblock', async () => {
+    const testbed = await createViewingTestbed();
+    const { context, tenant, host } = testbed;
+    await blockHost(testbed);
+    const { id: inviteId } = await scheduleViewing(testbed);
+    await testbed.deliverMail();
+    await context.firestore.doc(`users/${tenant.userId}/blocks/${host.userId}`).delete();
+    context.setNow(NOW + MAIL_RETRY_DELAY_MS);
+
+    await testbed.call(host, 'resendInvite', { inviteId });
+    await testbed.deliverMail();
+
+    expect(await testbed.getInvite(inviteId)).toMatchObject({ isSuppressed: false });
+    expect(await listMail(tenant.email)).toHaveLength(1);
+  });
+
   test('a suppressed invite cannot be accepted', async () => {
     const testbed = await createViewingTestbed();
     await blockHost(testbed);

@@ -8,6 +8,7 @@ import {
   cancelPropertyViewings,
   syncPropertyViewings,
 } from '../../functions/src/viewings/propertyViewings.js';
+import { createThread } from '../fixtures/notes.js';
 import { createViewingTestbed, ENDS_AT, NOW, STARTS_AT } from '../fixtures/viewingTestbed.js';
 import { listMail } from '../support/mail.js';
 import { createUniqueEmail } from '../support/users.js';
@@ -31,6 +32,7 @@ describe('scheduleViewing', () => {
       startsAt: STARTS_AT,
       endsAt: ENDS_AT,
       inviteCount: 1,
+      questions: [],
       participantIds: [testbed.host.userId],
     });
     expect(await testbed.listInvites(viewingId)).toMatchObject([
@@ -46,6 +48,17 @@ describe('scheduleViewing', () => {
 
     expect(await testbed.listCollection('viewings')).toHaveLength(1);
     expect(await listMail(testbed.tenant.email)).toHaveLength(1);
+  });
+
+  test.each([
+    ['time', { startsAt: STARTS_AT + HOUR_MS }],
+    ['invitee', { emails: ['ben@example.test'] }],
+  ])('refuses a repeated ID with another %s', async (_, changes) => {
+    const { viewingId } = await schedule();
+
+    await expect(schedule({ viewingId, ...changes })).rejects.toMatchObject({
+      code: 'viewing-exists',
+    });
   });
 
   test.each([15, 90])('accepts %i minutes and 10 invitees', async (durationMin) => {
@@ -186,6 +199,24 @@ describe('a property with viewings', () => {
     await expect(
       cancelPropertyViewings(testbed.context, testbed.property.id),
     ).rejects.toMatchObject({ code: 'viewing-live' });
+  });
+
+  test('passes a new title to its threads', async () => {
+    const { context, property, host, tenant } = testbed;
+    const propertyId = property.id;
+    await createThread(context, { propertyId, landlordId: host.userId, tenantId: tenant.userId });
+    await context.firestore.doc(`properties/${propertyId}`).update({ title: 'Mews cottage' });
+
+    await syncPropertyViewings.execute({
+      context,
+      before: property,
+      after: { ...property, title: 'Mews cottage' },
+      params: { propertyId },
+    });
+
+    expect(await testbed.listCollection('threads')).toMatchObject([
+      { property: { title: 'Mews cottage' } },
+    ]);
   });
 
   test('passes a new rent to scheduled invites, and not to past ones', async () => {

@@ -56,6 +56,7 @@ export function createViewingDocument({ viewingId, host, property, time, now }) 
     participantIds: [host.id],
     participants: { [host.id]: createParticipant(host) },
     joinedTenantIds: [],
+    questions: [],
     createdAt: new Date(now),
   };
 }

@@ -48,7 +48,26 @@ function refreshSummary(context, { id, propertyId }) {
   });
 }
 
-/** Keeps the property summary on scheduled viewings and their invites current. */
+function refreshThreads(context, propertyId) {
+  const { firestore } = context;
+  return firestore.runTransaction(async (transaction) => {
+    const [property, threads] = await Promise.all([
+      getRecord(firestore.doc(`properties/${propertyId}`), transaction),
+      listRecords(
+        firestore.collection('threads').where('propertyId', '==', propertyId),
+        transaction,
+      ),
+    ]);
+    if (!property) return;
+
+    const changes = { property: createPropertySummary(property) };
+    for (const thread of threads.filter(({ landlord }) => !landlord.isDeleted)) {
+      transaction.update(firestore.doc(`threads/${thread.id}`), changes);
+    }
+  });
+}
+
+/** Keeps the property summary current on scheduled viewings, their invites, and threads. */
 export const syncPropertyViewings = defineTrigger({
   document: 'properties/{propertyId}',
   event: 'written',
@@ -62,5 +81,6 @@ export const syncPropertyViewings = defineTrigger({
     for (const viewing of await listPropertyViewings(context, propertyId, 'scheduled')) {
       await refreshSummary(context, viewing);
     }
+    await refreshThreads(context, propertyId);
   },
 });

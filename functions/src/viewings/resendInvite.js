@@ -5,8 +5,16 @@ import { defineCallable } from '../core/definitions.js';
 import { assertInviteOpen } from './assertions.js';
 import { getHostedRecord, getInviteReference } from './documents.js';
 import { consumeMailQuota, queueInviteMail } from './mail/queueInviteMail.js';
+import { listSuppressedEmails } from './suppression.js';
 
 const RESEND_INTERVAL_MS = MINUTE_MS;
+
+/** The invitee may have unblocked the host since the invite was created. */
+async function isStillSuppressed(context, { isSuppressed, hostId, email }) {
+  if (!isSuppressed || !email) return isSuppressed;
+  const suppressedEmails = await listSuppressedEmails(context, { hostId, emails: [email] });
+  return suppressedEmails.length > 0;
+}
 
 /** Sends the invite's latest e-mail again, unless it was queued in the last minute and not failed. */
 export const resendInvite = defineCallable({
@@ -25,7 +33,9 @@ export const resendInvite = defineCallable({
       if (!isUndeliveredCancellation) assertInviteOpen(invite, now);
       if (!hasFailed && now < invite.sentAt + RESEND_INTERVAL_MS) return;
 
-      transaction.update(reference, queueInviteMail(context, transaction, invite.mailKind));
+      const isSuppressed = await isStillSuppressed(context, invite);
+      const mailFields = queueInviteMail(context, transaction, invite.mailKind);
+      transaction.update(reference, { isSuppressed, ...mailFields });
     });
   },
 });

@@ -7,7 +7,7 @@ import { defineCallable } from '../core/definitions.js';
 import { getRecord } from '../core/documents.js';
 import { addInvites, prepareInvitees } from './addInvites.js';
 import { assertValidStartTime } from './assertions.js';
-import { createViewingDocument, getViewingReference } from './documents.js';
+import { createViewingDocument, getViewingReference, listViewingInvites } from './documents.js';
 
 function assertSchedulable(property, { propertyId, hostId }) {
   if (property?.ownerId !== hostId) {
@@ -15,6 +15,17 @@ function assertSchedulable(property, { propertyId, hostId }) {
   }
   if (property.status !== 'active') {
     throw new AppError('property-inactive', `Property ${propertyId} is ${property.status}`);
+  }
+}
+
+/** The host may have edited the form after a request whose response was lost. */
+function assertSameRequest(viewing, invites, request) {
+  const isSame =
+    ['propertyId', 'startsAt', 'durationMin'].every((field) => viewing[field] === request[field]) &&
+    invites.length === request.emails.length &&
+    invites.every((invite) => request.emails.includes(invite.email));
+  if (!isSame) {
+    throw new AppError('viewing-exists', `Viewing ${viewing.id} exists with other details`);
   }
 }
 
@@ -39,7 +50,11 @@ export const scheduleViewing = defineCallable({
         getRecord(reference, transaction),
         getRecord(context.firestore.doc(`properties/${propertyId}`), transaction),
       ]);
-      if (existingViewing?.hostId === caller.userId) return;
+      if (existingViewing?.hostId === caller.userId) {
+        const invites = await listViewingInvites(context, viewingId, transaction);
+        assertSameRequest(existingViewing, invites, { propertyId, emails, ...time });
+        return;
+      }
       if (existingViewing) throw new AppError('permission-denied', `ID ${viewingId} is in use`);
 
       const now = context.getNow();

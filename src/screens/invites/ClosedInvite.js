@@ -60,7 +60,7 @@ export function ClosedInvite({ availability, invite }) {
 
   function getAction() {
     if (hasReport) {
-      const onPress = () => navigation.navigate('Report', { viewingId });
+      const onPress = () => navigation.navigate('Report', { viewingId, tenantId: userId });
       return { label: 'View your report', icon: 'file-document-outline', onPress };
     }
     if (host.isDeleted) return { label: 'Done', onPress: navigation.goBack };

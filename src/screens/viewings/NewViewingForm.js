@@ -28,11 +28,12 @@ export function NewViewingForm({ properties, initialPropertyId }) {
   const time = useViewingTime({ viewingId });
   const invitees = useInviteeList();
 
+  const openViewing = () => navigation.replace('ViewingDetail', { viewingId });
   const form = useScheduleSubmission({
     isDirty: time.isDirty || invitees.isDirty,
     save: viewings.scheduleViewing,
     onSaved() {
-      navigation.replace('ViewingDetail', { viewingId });
+      openViewing();
       showToast('Viewing scheduled');
     },
   });
@@ -50,6 +51,9 @@ export function NewViewingForm({ properties, initialPropertyId }) {
       title="Schedule viewing"
       time={time}
       form={form}
+      errorAction={
+        form.error?.code === 'viewing-exists' && { label: 'Open viewing', onPress: openViewing }
+      }
       scrollRef={scrollRef}
       submitButton={
         <SendInvitationsButton

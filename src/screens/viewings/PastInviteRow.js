@@ -11,13 +11,13 @@ import { formatPastInviteResult } from '../../utils/viewingLabels.js';
 
 export function PastInviteRow({ invite, now }) {
   const navigation = useNavigation();
-  const { viewingId } = invite;
+  const { viewingId, tenantId } = invite;
   const report = useReports().data?.find((item) => item.viewingId === viewingId);
   const rating = report?.summaryJson?.rating;
   const result = formatPastInviteResult(invite, report && getReportStatus(report));
 
   function openViewing() {
-    if (report) navigation.navigate('Report', { viewingId });
+    if (report) navigation.navigate('Report', { viewingId, tenantId });
     else navigation.navigate('Invite', { inviteId: invite.id });
   }
 

@@ -23,7 +23,15 @@ function TimeSummary({ time: { values, endsAt, now } }) {
 }
 
 /** The frame of both scheduling forms. `form` is the result of `useScheduleSubmission`. */
-export function ScheduleLayout({ title, time, form, submitButton, scrollRef, children }) {
+export function ScheduleLayout({
+  title,
+  time,
+  form,
+  submitButton,
+  errorAction,
+  scrollRef,
+  children,
+}) {
   const navigation = useNavigation();
   const connectivity = useConnectivity();
 
@@ -36,7 +44,12 @@ export function ScheduleLayout({ title, time, form, submitButton, scrollRef, chi
       footer={
         <>
           {form.error && (
-            <Notice tone="red" icon="alert-circle-outline" message={getErrorMessage(form.error)} />
+            <Notice
+              tone="red"
+              icon="alert-circle-outline"
+              message={getErrorMessage(form.error)}
+              action={errorAction}
+            />
           )}
           <TimeSummary time={time} />
           {submitButton}
@@ -46,7 +59,7 @@ export function ScheduleLayout({ title, time, form, submitButton, scrollRef, chi
       {children}
       <Dialog
         title="Discard your changes?"
-        message="Nothing has been sent yet, and what you entered will be lost."
+        message="What you changed here won’t be saved or sent."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         isDestructive

@@ -15,6 +15,7 @@ export const viewingErrorMessages = {
   'start-too-distant': 'Choose a date within the next year',
   'lobby-not-open': ({ opensAt }) => `It’s not time yet. Joining opens at ${formatTime(opensAt)}.`,
   'host-not-joined': 'The landlord hasn’t started the viewing yet.',
+  'viewing-exists': 'Your earlier attempt went through, without your latest changes.',
   'viewing-live': 'A viewing is live right now. End it first.',
   'viewing-not-live': 'This viewing hasn’t started.',
   'viewing-ended': 'This viewing has ended.',
