@@ -86,7 +86,7 @@ test('the host closes the link to a revoked tenant, whose documents are deleted'
 test('ending the viewing disconnects everyone and deletes the call documents', async () => {
   const { viewing, host, tenant } = await startCallWithTenant();
 
-  await host.device.services.callAccess.endViewing(viewing.id);
+  await host.device.services.viewings.endViewing(viewing.id);
 
   await host.waitForState((state) => state.dropReason === 'closed');
   await tenant.waitForState((state) => state.dropReason === 'closed');

@@ -53,7 +53,8 @@ export async function renderCallScreen(
   { userId = 'tenant', viewing = {}, call = createFakeCallService(), params, isOnline } = {},
 ) {
   const viewingQuery = createFakeLiveQuery(createViewingRecord(viewing));
-  const callAccess = { getVideoToken: jest.fn(async () => ({})), endViewing: jest.fn() };
+  const callAccess = { getVideoToken: jest.fn(async () => ({})) };
+  const viewings = { observeViewing: () => viewingQuery, endViewing: jest.fn() };
   const { navigation, services } = await renderScreen(ScreenComponent, {
     params: { viewingId: VIEWING_ID, ...params },
     user: { userId },
@@ -68,13 +69,14 @@ export async function renderCallScreen(
       ...createNoteServices(),
       call,
       callAccess,
-      viewings: { observeViewing: () => viewingQuery },
+      viewings,
     },
   });
 
   return {
     call,
     callAccess,
+    viewings,
     navigation,
     viewingQuery,
     adapters: services.adapters,

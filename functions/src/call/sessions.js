@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { AppError } from '../../domain/errors.js';
 import { deleteDocuments, getRecord } from '../core/documents.js';
+import { getViewingReference } from '../viewings/documents.js';
 import { createIceServers } from './iceServers.js';
 
 const CALL_COLLECTIONS = ['sessions', 'signals', 'presence'];
-
-function getViewingReference(context, viewingId) {
-  return context.firestore.doc(`viewings/${viewingId}`);
-}
 
 /**
  * Writes the user's call session, which replaces that of any other device, and returns the video

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, MediaStream, RTCPeerConnection } from 'react-native-webrtc';
 import { captureVideoFrame, releaseVideoFrame } from './captureVideoFrame.js';
@@ -18,6 +19,8 @@ export function createCallAdapters() {
     startCallAudio: () => InCallManager.start({ media: 'video' }),
     stopCallAudio: () => InCallManager.stop(),
     setKeepAwake,
+    // Android records only silence in the background unless the app runs a foreground service.
+    isMicrophoneForegroundOnly: Platform.OS === 'android',
     captureVideoFrame,
     releaseVideoFrame,
     VideoView,

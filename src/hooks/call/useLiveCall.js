@@ -4,9 +4,9 @@ import { useCallState } from './useCallState.js';
 
 /** The call of a live viewing, with each participant's first name added. */
 export function useLiveCall(viewing) {
-  const { call, callAccess, adapters } = useServices();
+  const { call, viewings, adapters } = useServices();
   const { status, participants, currentRoomTag, shownRooms } = useCallState();
-  const endAction = useAction(() => callAccess.endViewing(viewing.id));
+  const endAction = useAction(() => viewings.endViewing(viewing.id));
 
   // The name of a tenant who has just been removed is gone before their session is.
   const namedParticipants = participants

@@ -11,7 +11,9 @@ export function LiveHeader({ viewing, isHost, tenantCount, isReconnecting, onLea
   const now = useNow(SECOND_MS);
   // The token can arrive before the snapshot that carries `startedAt`.
   const elapsedSec = Math.max(0, now - (viewing.startedAt ?? now)) / SECOND_MS;
-  const company = isHost ? `${tenantCount} watching` : `with ${viewing.host.displayName}`;
+  const participantSummary = isHost
+    ? `${tenantCount} watching`
+    : `with ${viewing.host.displayName}`;
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
@@ -24,8 +26,13 @@ export function LiveHeader({ viewing, isHost, tenantCount, isReconnecting, onLea
           <AppText variant="caption" weight="semibold" color={colors.onDark} style={styles.elapsed}>
             Live {formatVideoOffset(elapsedSec)}
           </AppText>
-          <AppText variant="caption" color={colors.onDark} numberOfLines={1} style={styles.company}>
-            · {company}
+          <AppText
+            variant="caption"
+            color={colors.onDark}
+            numberOfLines={1}
+            style={styles.participantSummary}
+          >
+            · {participantSummary}
           </AppText>
         </View>
       </View>
@@ -60,6 +67,6 @@ const styles = StyleSheet.create({
   },
   warningDot: { backgroundColor: colors.warningOnDark },
   elapsed: { fontVariant: ['tabular-nums'] },
-  company: { flex: 1 },
+  participantSummary: { flex: 1 },
   leave: { paddingHorizontal: spacing.lg, borderRadius: radii.pill },
 });

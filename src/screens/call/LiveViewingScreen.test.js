@@ -45,7 +45,7 @@ test('reconnecting after 29 s keeps mute, camera and the draft comment', async (
 });
 
 test('reconnecting for 31 s returns the host to the lobby without ending the viewing', async () => {
-  const { call, callAccess, navigation } = await renderLiveScreen({ userId: 'host' });
+  const { call, viewings, navigation } = await renderLiveScreen({ userId: 'host' });
 
   await act(async () => call.emit('reconnecting'));
   await advanceTime(31_000);
@@ -55,7 +55,7 @@ test('reconnecting for 31 s returns the host to the lobby without ending the vie
     params: { wasDisconnected: true },
   });
   expect(call.store.getState().status).toBe('idle');
-  expect(callAccess.endViewing).not.toHaveBeenCalled();
+  expect(viewings.endViewing).not.toHaveBeenCalled();
 });
 
 test.each([
@@ -94,13 +94,13 @@ test('the end of the viewing leaves the call and opens the report', async () => 
 });
 
 test('the host ends the viewing only after confirming', async () => {
-  const { callAccess } = await renderLiveScreen({ userId: 'host' });
+  const { viewings } = await renderLiveScreen({ userId: 'host' });
   await pressButton('End');
-  expect(callAccess.endViewing).not.toHaveBeenCalled();
+  expect(viewings.endViewing).not.toHaveBeenCalled();
 
   await pressButton('End viewing');
 
-  expect(callAccess.endViewing).toHaveBeenCalledWith(VIEWING_ID);
+  expect(viewings.endViewing).toHaveBeenCalledWith(VIEWING_ID);
 });
 
 test('a tenant can neither end the viewing nor choose the room', async () => {

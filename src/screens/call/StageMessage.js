@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText.js';
 import { Icon } from '../../components/common/Icon.js';
+import { useAnnouncement } from '../../components/common/useAnnouncement.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { colors, radii, spacing } from '../../theme/index.js';
 
@@ -35,6 +36,7 @@ function MessageCard({ icon, title, message, isCompact }) {
 
 /** Centred in the space that is left on the stage, as a single line when that space is low. */
 export function StageMessage(message) {
+  useAnnouncement(message.title);
   const [areaSize, handleLayout] = useLayoutSize();
   const isCompact = areaSize !== null && areaSize.height < CARD_HEIGHT;
 

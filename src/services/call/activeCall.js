@@ -96,7 +96,7 @@ export function startCall(options) {
 
   updateStatus();
   // The first probe also announces this participant.
-  monitor.probe();
+  monitor.startProbe();
 
   return {
     setCurrentRoom: (currentRoomTag) => publishPresence({ currentRoomTag }),

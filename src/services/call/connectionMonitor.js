@@ -17,36 +17,36 @@ export function createConnectionMonitor({ network, probeServer, onChange, onNetw
     clearTimeout(probeTimeout);
   }
 
-  function report(isReachable) {
+  function reportReachability(isReachable) {
     cancelProbe();
     onChange(isReachable && network.getState().isOnline);
   }
 
-  async function probe() {
+  async function startProbe() {
     cancelProbe();
     const currentProbeId = probeId;
     probeTimeout = setTimeout(() => onChange(false), PROBE_TIMEOUT_MS);
     await probeServer();
-    if (currentProbeId === probeId) report(true);
+    if (currentProbeId === probeId) reportReachability(true);
   }
 
   const unsubscribeFromNetwork = network.subscribe((state, previousState) => {
-    if (!state.isOnline) report(false);
+    if (!state.isOnline) reportReachability(false);
     else if (state.connectionCount !== previousState.connectionCount) {
       onNetworkChange();
-      probe();
+      startProbe();
     }
   });
 
   return {
-    probe,
+    startProbe,
 
     setConnectedLinkCount(connectedCount) {
       const hasNewLink = connectedCount > previousConnectedCount;
       const hasLostLastLink = connectedCount === 0 && previousConnectedCount > 0;
       previousConnectedCount = connectedCount;
-      if (hasNewLink) report(true);
-      else if (hasLostLastLink) probe();
+      if (hasNewLink) reportReachability(true);
+      else if (hasLostLastLink) startProbe();
     },
 
     stop() {

@@ -13,7 +13,7 @@ export function openFirestoreChannel(firestore, { roomName, userId, token, liste
   const handleError = (error) => listeners.onError(toAppError(error));
   const records = { sessions: null, presences: null };
 
-  function listen(target, onRecords) {
+  function subscribeToRecords(target, onRecords) {
     let hasServerResult = false;
     const handleSnapshot = (snapshot) => {
       // Until the server responds, the SDK reports its partial cache, which lacks this session.
@@ -43,12 +43,12 @@ export function openFirestoreChannel(firestore, { roomName, userId, token, liste
   }
 
   const unsubscribers = [
-    listen(
+    subscribeToRecords(
       query(getCollection('signals'), where('recipientId', '==', userId)),
       listeners.onSignals,
     ),
-    listen(getCollection('sessions'), (sessions) => updateRoster({ sessions })),
-    listen(getCollection('presence'), (presences) => updateRoster({ presences })),
+    subscribeToRecords(getCollection('sessions'), (sessions) => updateRoster({ sessions })),
+    subscribeToRecords(getCollection('presence'), (presences) => updateRoster({ presences })),
   ];
 
   return {

@@ -13,7 +13,6 @@ export function createCallServices({ adapters, network, firestore, userId, callF
     callAccess: {
       /** The host's first token also makes the viewing live. */
       getVideoToken: (viewingId) => callFunction('getVideoToken', { viewingId }),
-      endViewing: (viewingId) => callFunction('endViewing', { viewingId }),
     },
   };
 }

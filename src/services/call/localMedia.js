@@ -29,11 +29,17 @@ export function createLocalMedia({ adapters, store }) {
   let isForeground = true;
   let unsubscribeFromAppState = null;
 
+  // Subscribed before any link is, so a muted user never sends sound.
+  store.subscribe(({ microphoneStream, isMicrophoneEnabled }) => {
+    if (microphoneStream) microphoneStream.getTracks()[0].enabled = isMicrophoneEnabled;
+  });
+
   function isNeeded(device) {
     const state = store.getState();
     if (retainCount === 0 || state[device.permissionField] !== 'granted') return false;
+    if (device === CAMERA) return state.isCameraEnabled && isForeground;
     // A muted microphone stays open so that unmuting is instant.
-    return device === MICROPHONE || (state.isCameraEnabled && isForeground);
+    return isForeground || !adapters.isMicrophoneForegroundOnly;
   }
 
   function closeDevice(device) {
@@ -55,8 +61,6 @@ export function createLocalMedia({ adapters, store }) {
         closeDevice(device);
         reportUnavailable(device, 'the system ended the track');
       });
-      // Set before any link sees the track, so a muted user never sends sound.
-      if (device === MICROPHONE) track.enabled = store.getState().isMicrophoneEnabled;
       store.setState({ [device.streamField]: stream });
     } catch (error) {
       reportUnavailable(device, error.message);
@@ -90,6 +94,7 @@ export function createLocalMedia({ adapters, store }) {
 
   function handleAppState(appState) {
     isForeground = appState.isForeground;
+    syncDevice(MICROPHONE);
     syncDevice(CAMERA);
     if (!isForeground) return;
     // The user may be back from the system settings. Reading never shows a prompt.
@@ -117,7 +122,10 @@ export function createLocalMedia({ adapters, store }) {
 
   return {
     retainDevices({ viewingId, isHost }) {
-      if (viewingId !== currentViewingId) store.setState(getInitialMediaChoices(isHost));
+      // The lobby of another viewing must not change the choices of a call in progress.
+      if (retainCount === 0 && viewingId !== currentViewingId) {
+        store.setState(getInitialMediaChoices(isHost));
+      }
       currentViewingId = viewingId;
       retainCount += 1;
       if (retainCount === 1) {
@@ -130,9 +138,8 @@ export function createLocalMedia({ adapters, store }) {
     },
 
     async setMute(isMuted) {
-      const track = store.getState().microphoneStream?.getTracks()[0];
-      if (track) track.enabled = !isMuted;
-      if (track || isMuted) store.setState({ isMicrophoneEnabled: !isMuted });
+      const isOpen = store.getState().microphoneStream !== null;
+      if (isOpen || isMuted) store.setState({ isMicrophoneEnabled: !isMuted });
       else await setDeviceEnabled(MICROPHONE, true);
     },
 

@@ -9,13 +9,13 @@ const TENANT = { viewingId: 'viewing-1', isHost: false };
 
 const flushPromises = () => new Promise(setImmediate);
 
-async function setUpMedia(viewing, deviceOverrides) {
+async function setUpMedia(viewing, deviceOverrides, adapterOverrides) {
   const { adapters, device } = createFakeWebRtc();
   Object.assign(device, deviceOverrides);
   const appState = createStore(() => ({ isForeground: true }));
   const store = createStore(() => CLOSED_MEDIA_STATE);
   const media = createLocalMedia({
-    adapters: { ...adapters, subscribeToAppState: appState.subscribe },
+    adapters: { ...adapters, ...adapterOverrides, subscribeToAppState: appState.subscribe },
     store,
   });
   const releaseDevices = media.retainDevices(viewing);
@@ -140,4 +140,27 @@ test('a camera that the system takes away is reported and shown as off', async (
     isCameraEnabled: false,
     deviceError: { code: 'camera-unavailable' },
   });
+});
+
+test('opening the lobby of another viewing leaves a muted call muted', async () => {
+  const { media, store } = await setUpMedia(TENANT);
+  await media.setMute(true);
+
+  media.retainDevices({ viewingId: 'viewing-2', isHost: true });
+
+  expect(store.getState()).toMatchObject({ isMicrophoneEnabled: false, isCameraEnabled: false });
+});
+
+test('a microphone that only works in the foreground closes in the background', async () => {
+  const { setForeground, listOpenKinds } = await setUpMedia(
+    TENANT,
+    {},
+    { isMicrophoneForegroundOnly: true },
+  );
+
+  await setForeground(false);
+  expect(listOpenKinds()).toEqual([]);
+
+  await setForeground(true);
+  expect(listOpenKinds()).toEqual(['audio']);
 });
