@@ -34,8 +34,8 @@ export async function startPreview({ name, ports }, { isProduction = false } = {
     name: 'browser preview',
     command: process.execPath,
     args: [
-      ...['--max-old-space-size=1536', '--dns-result-order=ipv4first', EXPO_CLI_PATH],
-      ...['start', 'dev/preview', '--web', '--localhost', '--max-workers', '1'],
+      ...['--dns-result-order=ipv4first', EXPO_CLI_PATH],
+      ...['start', 'dev/preview', '--web', '--localhost'],
       ...['--port', String(ports.preview)],
       ...(isProduction ? ['--no-dev', '--minify'] : []),
     ],

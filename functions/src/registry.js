@@ -1,5 +1,4 @@
 import * as account from './account/index.js';
-import * as call from './call/index.js';
 import * as media from './media/index.js';
 import * as messages from './messages/index.js';
 import * as notes from './notes/index.js';
@@ -14,7 +13,6 @@ const areas = [
   media,
   properties,
   viewings,
-  call,
   notes,
   reports,
   messages,
