@@ -23,7 +23,7 @@ export function createFakeCallService({ deniedDeviceNames = [] } = {}) {
   let retainCount = 0;
   let currentViewingId = null;
 
-  function update(fields) {
+  function updateState(fields) {
     const { isCameraEnabled, status } = { ...store.getState(), ...fields };
     const isInUse = retainCount > 0 || !['idle', 'dropped'].includes(status);
     const openStream = (name) =>
@@ -45,40 +45,40 @@ export function createFakeCallService({ deniedDeviceNames = [] } = {}) {
 
     retainDevices({ viewingId, isHost }) {
       retainCount += 1;
-      update(viewingId === currentViewingId ? {} : getInitialMediaChoices(isHost));
+      updateState(viewingId === currentViewingId ? {} : getInitialMediaChoices(isHost));
       currentViewingId = viewingId;
       return () => {
         retainCount -= 1;
-        update({});
+        updateState({});
       };
     },
 
-    join: (roomName) => update({ ...IDLE_CALL_STATE, roomName, status: 'connected' }),
-    leave: () => update(IDLE_CALL_STATE),
+    join: (roomName) => updateState({ ...IDLE_CALL_STATE, roomName, status: 'connected' }),
+    leave: () => updateState(IDLE_CALL_STATE),
 
     async setMute(isMuted) {
       if (!isMuted) assertPermission('microphone');
-      update({ isMicrophoneEnabled: !isMuted });
+      updateState({ isMicrophoneEnabled: !isMuted });
     },
 
     async setCameraEnabled(isCameraEnabled) {
       if (isCameraEnabled) assertPermission('camera');
-      update({ isCameraEnabled });
+      updateState({ isCameraEnabled });
     },
 
     async flipCamera() {
-      update({ facingMode: store.getState().facingMode === 'user' ? 'environment' : 'user' });
+      updateState({ facingMode: store.getState().facingMode === 'user' ? 'environment' : 'user' });
     },
 
     setCurrentRoom(currentRoomTag) {
       const shownRooms = [...new Set([...store.getState().shownRooms, currentRoomTag])];
-      update({ currentRoomTag, shownRooms });
+      updateState({ currentRoomTag, shownRooms });
     },
 
     captureRemoteFrame: async () => 'file:///fake-frame.jpg',
 
     /** `status` is `connected`, `reconnecting`, or `dropped` with its reason. */
-    emit: (status, dropReason = null) => update({ status, dropReason }),
-    setParticipants: (participants) => update({ participants }),
+    emit: (status, dropReason = null) => updateState({ status, dropReason }),
+    setParticipants: (participants) => updateState({ participants }),
   };
 }

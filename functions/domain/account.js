@@ -6,7 +6,7 @@ export const DELETION_CONFIRMATION = 'DELETE';
 /** How long after entering their password a user may request deletion. */
 export const RECENT_SIGN_IN_MS = 5 * MINUTE_MS;
 
-export const DELETED_PROPERTY_TITLE = 'Deleted property';
+const DELETED_PROPERTY_TITLE = 'Deleted property';
 export const DELETED_QUESTION_TEXT = 'Deleted question';
 
 export const profileSchema = z.object({ displayName: displayNameSchema });

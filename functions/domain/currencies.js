@@ -1,4 +1,4 @@
-export const DEFAULT_CURRENCY_CODE = 'GBP';
+const DEFAULT_CURRENCY_CODE = 'GBP';
 export const CURRENCY_CODE_PATTERN = /^[A-Z]{3}$/;
 
 /** The picker's choices. Hermes has no `Intl.DisplayNames`, so the names are listed here. */

@@ -7,7 +7,7 @@ const INVITE_PATH_PATTERN = /^\/invite\/([\w-]{1,200})\/?(?:\?([^#]*))?(?:#.*)?$
 const TOKEN_PARAMETER_PATTERN = /(?:^|&)token=([\w-]{1,100})(?:&|$)/;
 
 /** The join window of the viewing that `invite` copies its status and times from. */
-export function getInviteJoinWindow({ viewingStatus, startsAt, endsAt }, now) {
+function getInviteJoinWindow({ viewingStatus, startsAt, endsAt }, now) {
   return getJoinWindow({ status: viewingStatus, startsAt, endsAt }, now);
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createTextSchema } from './schemas.js';
 
 export const MESSAGE_MAX_LENGTH = 2000;
-export const MESSAGE_PREVIEW_LENGTH = 140;
+const MESSAGE_PREVIEW_LENGTH = 140;
 export const RECENT_MESSAGE_COUNT = 10;
 export const ABUSE_DETAILS_MAX_LENGTH = 1000;
 

@@ -3,6 +3,7 @@ import { CURRENCY_CODE_PATTERN } from './currencies.js';
 import { FILE_NAME_MAX_LENGTH } from './media.js';
 import { RENT_PERIODS, rentAmountSchema } from './rent.js';
 import { createTextSchema } from './schemas.js';
+import { formatCount } from './text.js';
 
 export const TITLE_MIN_LENGTH = 3;
 export const TITLE_MAX_LENGTH = 80;
@@ -64,4 +65,12 @@ export function groupMedia(mediaRecords) {
     photos: sortedRecords.filter((record) => record.kind === 'photo'),
     floorplans: sortedRecords.filter((record) => record.kind === 'floorplan'),
   };
+}
+
+/** `['2 bedrooms', '1 bathroom']`. A home without a bedroom is a studio. */
+export function listRoomCounts({ bedrooms, bathrooms }) {
+  return [
+    bedrooms === 0 ? 'Studio' : formatCount(bedrooms, 'bedroom'),
+    formatCount(bathrooms, 'bathroom'),
+  ];
 }

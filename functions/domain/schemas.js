@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const EMAIL_MAX_LENGTH = 254;
+const EMAIL_MAX_LENGTH = 254;
 
 /** A UUID, a Firebase user ID, or several joined by underscores. */
 export const idSchema = z.string().regex(/^[\w-]{1,200}$/);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { emailSchema } from './schemas.js';
 import { DAY_MS, MINUTE_MS } from './time.js';
 
-export const MIN_DURATION_MIN = 15;
+const MIN_DURATION_MIN = 15;
 export const MAX_DURATION_MIN = 90;
 export const MAX_INVITEE_COUNT = 10;
 export const MAX_SCHEDULE_AHEAD_MS = 365 * DAY_MS;
@@ -29,7 +29,7 @@ export function getLobbyOpensAt({ startsAt }) {
 }
 
 /** A live viewing may overrun. One that the host never started closes at its scheduled end. */
-export function getClosesAt({ status, endsAt }) {
+function getClosesAt({ status, endsAt }) {
   return status === 'live' ? endsAt + OVERRUN_LIMIT_MS : endsAt;
 }
 

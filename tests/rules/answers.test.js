@@ -45,7 +45,7 @@ function saveAnswer(viewing, user, overrides, answer = buildAnswer(viewing, user
 
 async function seedAnswer(viewing) {
   const answer = buildAnswer(viewing);
-  await rules.seed({ [`answers/${getAnswerId(answer)}`]: answer });
+  await rules.seedDocuments({ [`answers/${getAnswerId(answer)}`]: answer });
   return answer;
 }
 

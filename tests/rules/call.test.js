@@ -27,7 +27,7 @@ async function seedCall({ status = 'live', isTenantRevoked = false, tenantFields
   ]);
   const path = `viewings/${randomUUID()}`;
   const participantIds = [hostId, absentTenantId, ...(isTenantRevoked ? [] : [tenantId])];
-  await rules.seed({
+  await rules.seedDocuments({
     [path]: { hostId, status, participantIds },
     [`${path}/sessions/${hostId}`]: { sessionId: 'host-session' },
     [`${path}/sessions/${tenantId}`]: { sessionId: 'tenant-session' },

@@ -23,7 +23,7 @@ let thread;
 async function seedThread(overrides) {
   const [landlord, tenant, stranger] = await Promise.all([1, 2, 3].map(() => rules.createUser()));
   const id = `${randomUUID()}_${tenant}`;
-  await rules.seed({
+  await rules.seedDocuments({
     [`threads/${id}`]: {
       landlordId: landlord,
       tenantId: tenant,
@@ -139,7 +139,7 @@ describe('messages', () => {
     ['tenant', 'landlord', 'tenant'],
   ])('once the %s blocks the %s, cannot be sent by the %s', async (blocker, blocked, sender) => {
     const members = await seedThread();
-    await rules.seed({ [`users/${members[blocker]}/blocks/${members[blocked]}`]: {} });
+    await rules.seedDocuments({ [`users/${members[blocker]}/blocks/${members[blocked]}`]: {} });
 
     await expectDenied(sendMessage(members.id, members[sender]));
   });

@@ -191,7 +191,7 @@ describe('choosing the cover', () => {
 
   test('denies a photo whose upload the server has not confirmed', async () => {
     const photo = buildMediaRecord({ ownerId: listing.ownerId, propertyId: listing.propertyId });
-    await rules.seed({ [`media/${photo.id}`]: toMediaFields(photo) });
+    await rules.seedDocuments({ [`media/${photo.id}`]: toMediaFields(photo) });
 
     await expectDenied(setCover(photo));
   });

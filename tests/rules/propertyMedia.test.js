@@ -110,7 +110,9 @@ describe('creating', () => {
     const buildRecords = (kind, length) =>
       Array.from({ length }, (_, order) => buildMediaRecord({ ownerId, propertyId, kind, order }));
     const photos = buildRecords('photo', PHOTO_MAX_COUNT);
-    await rules.seed({ [`uploads/${photos[0].id}`]: { storageKey: photos[0].storageKey } });
+    await rules.seedDocuments({
+      [`uploads/${photos[0].id}`]: { storageKey: photos[0].storageKey },
+    });
     const firestore = rules.getFirestore(ownerId);
     const timestamps = { createdAt: serverTimestamp(), updatedAt: serverTimestamp() };
 

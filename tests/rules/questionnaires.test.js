@@ -30,7 +30,7 @@ async function seedQuestionnaire() {
     questions: buildQuestions(1),
     updatedAt: serverTimestamp(),
   };
-  await rules.seed({
+  await rules.seedDocuments({
     [`properties/${propertyId}`]: { ownerId },
     [`propertyAccess/${propertyId}_${tenantId}`]: { propertyId, tenantId },
     [`questionnaires/${propertyId}`]: fields,

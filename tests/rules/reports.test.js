@@ -17,7 +17,7 @@ const REPORT_PATH = 'reports/viewing_tenant';
 const REPORT = { viewingId: 'viewing', tenantId: 'tenant', hostId: 'host', state: 'failed' };
 
 beforeAll(() =>
-  rules.seed({
+  rules.seedDocuments({
     'users/tenant': { role: 'tenant' },
     'users/host': { role: 'landlord' },
     [REPORT_PATH]: REPORT,

@@ -35,7 +35,9 @@ function addScreenshot(viewing, author, overrides, fileId = randomUUID()) {
 /** Seeds a screenshot of the tenant's, and returns its reference on the client of `user`. */
 async function seedScreenshot(viewing, user) {
   const fileId = randomUUID();
-  await rules.seed({ [`screenshots/${fileId}`]: buildScreenshot(viewing, 'tenant', fileId) });
+  await rules.seedDocuments({
+    [`screenshots/${fileId}`]: buildScreenshot(viewing, 'tenant', fileId),
+  });
   return doc(viewing.clients[user], 'screenshots', fileId);
 }
 

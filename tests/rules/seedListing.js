@@ -20,7 +20,7 @@ export async function seedListing(rules, ownerFields = {}) {
     [`media/${record.id}`, toMediaFields(record)],
     [`uploads/${record.id}`, { ownerId, storageKey: record.storageKey }],
   ]);
-  await rules.seed({
+  await rules.seedDocuments({
     [`properties/${propertyId}`]: buildPropertyFields({ ownerId, photos }),
     [`propertyAccess/${propertyId}_${tenantId}`]: { propertyId, tenantId },
     ...Object.fromEntries(mediaDocuments),

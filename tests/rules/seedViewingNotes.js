@@ -10,7 +10,7 @@ export async function seedViewingNotes(rules, viewingFields) {
   );
   const userIds = { host, tenant, otherTenant, stranger };
   const viewingId = randomUUID();
-  await rules.seed({
+  await rules.seedDocuments({
     [`viewings/${viewingId}`]: {
       hostId: host,
       propertyId: 'property',
@@ -34,5 +34,5 @@ export function buildEndedFields(elapsedMs) {
 }
 
 export function seedDeletedUser(rules, userId) {
-  return rules.seed({ [`users/${userId}`]: { deletionRequestedAt: new Date() } });
+  return rules.seedDocuments({ [`users/${userId}`]: { deletionRequestedAt: new Date() } });
 }

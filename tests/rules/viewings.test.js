@@ -28,7 +28,7 @@ const runQuery = (userId, path, ...constraints) =>
 
 beforeAll(() => {
   const invite = { hostId: 'host', tenantId: null, isSuppressed: false };
-  return rules.seed({
+  return rules.seedDocuments({
     'users/host': { role: 'landlord' },
     'users/tenant': { role: 'tenant' },
     'viewings/v1': { hostId: 'host', participantIds: ['host', 'tenant'], status: 'scheduled' },

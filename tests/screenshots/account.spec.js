@@ -1,6 +1,6 @@
 import { getSamplePhoto } from '../../dev/seed/artwork/sampleMedia.js';
 import { DISPLAY_NAME_MAX_LENGTH } from '../../functions/domain/users.js';
-import { captureScreen } from '../support/browser/captureScreen.js';
+import { captureScreen, scrollTo } from '../support/browser/captureScreen.js';
 import {
   chooseProfilePhoto,
   fillDeletionSheet,
@@ -12,10 +12,6 @@ import { createTestUser, createUniqueEmail } from '../support/users.js';
 function createTenant(server, fields) {
   const email = createUniqueEmail('anya');
   return createTestUser(server, { role: 'tenant', displayName: 'Anya Brandt', email, ...fields });
-}
-
-function scrollTo(locator) {
-  return { beforeCapture: () => locator.scrollIntoViewIfNeeded() };
 }
 
 test('settings', async ({ server, openPhone }) => {

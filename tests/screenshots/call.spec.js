@@ -12,7 +12,7 @@ import {
   removeCamera,
   waitForVideo,
 } from '../support/browser/calls.js';
-import { captureScreen } from '../support/browser/captureScreen.js';
+import { captureScreen, captureWithText } from '../support/browser/captureScreen.js';
 import { createMediaProxy } from '../support/browser/mediaProxy.js';
 import { expect, test } from '../support/browser/test.js';
 import { callHandler } from '../support/handlers.js';
@@ -43,27 +43,22 @@ function pressButton({ page }, name) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
-async function captureWithText({ page }, text, name) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, `call-${name}`);
-}
-
 test('lobby of a tenant', async ({ server, openPhone, allowFailedRequests }) => {
   allowFailedRequests(/getVideoToken/);
   const { host, tenants, viewing } = await createMewsViewing(server, getSchedule(5 * MINUTE_MS));
   const tenant = await openPhone(tenants[0], WITHOUT_CAMERA);
   await openLobby(tenant);
-  await captureWithText(tenant, 'Microphone on', 'lobby-tenant');
+  await captureWithText(tenant.page, 'Microphone on', 'call-lobby-tenant');
   await pressButton(tenant, 'Turn camera on');
-  await captureWithText(tenant, 'Only you can see this', 'lobby-tenant-camera');
+  await captureWithText(tenant.page, 'Only you can see this', 'call-lobby-tenant-camera');
   await pressButton(tenant, 'Mute');
   await tenant.setOnline(false);
-  await captureWithText(tenant, 'Live video needs a connection.', 'lobby-offline');
+  await captureWithText(tenant.page, 'Live video needs a connection.', 'call-lobby-offline');
   await tenant.setOnline(true);
   await getJoinButton(tenant.page).click();
-  await captureWithText(tenant, 'Waiting for the landlord', 'lobby-waiting');
+  await captureWithText(tenant.page, 'Waiting for the landlord', 'call-lobby-waiting');
   await callHandler(server, host, 'cancelViewing', { viewingId: viewing.id });
-  await captureWithText(tenant, 'This viewing was cancelled', 'lobby-cancelled');
+  await captureWithText(tenant.page, 'This viewing was cancelled', 'call-lobby-cancelled');
 });
 
 test('lobby before it opens, with the longest text', async ({ server, openPhone }) => {
@@ -74,21 +69,21 @@ test('lobby before it opens, with the longest text', async ({ server, openPhone 
   });
   const tenant = await openPhone(tenants[0], WITHOUT_CAMERA);
   await openLobby(tenant);
-  await captureWithText(tenant, 'Joining opens at', 'lobby-early-longest');
+  await captureWithText(tenant.page, 'Joining opens at', 'call-lobby-early-longest');
 });
 
 test('denied permissions', async ({ server, openPhone }) => {
   const call = await createMewsViewing(server, { title: LONGEST_TITLE, hostName: LONGEST_NAME });
   const host = await openPhone(call.host, WITHOUT_PERMISSIONS);
   await openLobby(host);
-  await captureWithText(host, 'Allow your camera and microphone', 'lobby-host-denied');
+  await captureWithText(host.page, 'Allow your camera and microphone', 'call-lobby-host-denied');
   const tenant = await openPhone(call.tenants[0], WITHOUT_PERMISSIONS);
   await openLobby(tenant);
-  await captureWithText(tenant, 'Allow your microphone', 'lobby-tenant-denied');
+  await captureWithText(tenant.page, 'Allow your microphone', 'call-lobby-tenant-denied');
   await getJoinButton(tenant.page).click();
-  await captureWithText(tenant, 'has stepped away', 'live-host-absent-longest');
+  await captureWithText(tenant.page, 'has stepped away', 'call-live-host-absent-longest');
   await pressButton(tenant, 'Unmute');
-  await captureWithText(tenant, 'Allow your microphone', 'live-permission');
+  await captureWithText(tenant.page, 'Allow your microphone', 'call-live-permission');
 });
 
 test('a viewing from Start to End', async ({ server, openPhone }) => {
@@ -97,9 +92,9 @@ test('a viewing from Start to End', async ({ server, openPhone }) => {
     [call.host, ...call.tenants].map((user) => openPhone(user, WITHOUT_CAMERA)),
   );
   await openLobby(host);
-  await captureWithText(host, 'Only you can see this', 'lobby-host');
+  await captureWithText(host.page, 'Only you can see this', 'call-lobby-host');
   await getJoinButton(host.page).click();
-  await captureWithText(host, 'Waiting for tenants to join', 'live-host-alone');
+  await captureWithText(host.page, 'Waiting for tenants to join', 'call-live-host-alone');
 
   await Promise.all([joinCall(tenant), joinCall(secondTenant)]);
   await pressButton(secondTenant, 'Mute');
@@ -113,24 +108,24 @@ test('a viewing from Start to End', async ({ server, openPhone }) => {
   await createComment(server, { viewingId, authorId: host.user.userId, ...reply });
   // Together, because comments leave the video after a while.
   await Promise.all([
-    captureWithText(tenant, reply.text, 'live-tenant'),
-    captureWithText(host, reply.text, 'live-host'),
+    captureWithText(tenant.page, reply.text, 'call-live-tenant'),
+    captureWithText(host.page, reply.text, 'call-live-host'),
   ]);
   await secondTenant.close();
   await pressButton(tenant, 'Comment');
-  await captureWithText(tenant, 'Questions', 'live-tenant-panel');
+  await captureWithText(tenant.page, 'Questions', 'call-live-tenant-panel');
   await pressButton(host, 'Comment');
-  await captureWithText(host, 'Captures', 'live-host-panel');
+  await captureWithText(host.page, 'Captures', 'call-live-host-panel');
   await pressButton(host, 'Close panel');
 
   await pressButton(host, 'Turn camera off');
-  await captureWithText(host, 'Your camera is off', 'live-host-camera-off');
-  await captureWithText(tenant, 'Imogen’s camera is off', 'live-tenant-panel-no-video');
+  await captureWithText(host.page, 'Your camera is off', 'call-live-host-camera-off');
+  await captureWithText(tenant.page, 'Imogen’s camera is off', 'call-live-tenant-panel-no-video');
   await pressButton(host, 'Leave');
-  await captureWithText(host, 'Leave without ending?', 'live-host-leave');
+  await captureWithText(host.page, 'Leave without ending?', 'call-live-host-leave');
   await pressButton(host, 'Stay');
   await pressButton(host, 'End');
-  await captureWithText(host, 'End the viewing for everyone?', 'live-host-end');
+  await captureWithText(host.page, 'End the viewing for everyone?', 'call-live-host-end');
 });
 
 test('interruptions', async ({ server, openPhone }) => {
@@ -143,24 +138,24 @@ test('interruptions', async ({ server, openPhone }) => {
   );
   proxy.setCut(true);
   await Promise.all([joinCall(host), joinCall(tenant)]);
-  await captureWithText(tenant, 'Connecting to Imogen…', 'live-connecting');
+  await captureWithText(tenant.page, 'Connecting to Imogen…', 'call-live-connecting');
   proxy.setCut(false);
   await waitForVideo(tenant.page, 'Imogen’s camera');
 
   proxy.setCut(true);
   await host.setOnline(false);
-  await captureWithText(host, 'Reconnecting…', 'live-host-reconnecting');
-  await captureWithText(tenant, 'Imogen’s connection dropped', 'live-host-dropped');
+  await captureWithText(host.page, 'Reconnecting…', 'call-live-host-reconnecting');
+  await captureWithText(tenant.page, 'Imogen’s connection dropped', 'call-live-host-dropped');
   await tenant.setOnline(false);
-  await captureWithText(tenant, 'Reconnecting…', 'live-tenant-reconnecting');
+  await captureWithText(tenant.page, 'Reconnecting…', 'call-live-tenant-reconnecting');
   await tenant.setOnline(true);
   await expect(host.page.getByRole('heading', { name: 'Lobby' })).toBeVisible();
   await host.setOnline(true);
-  await captureWithText(host, 'Your connection dropped', 'lobby-rejoin');
+  await captureWithText(host.page, 'Your connection dropped', 'call-lobby-rejoin');
   await host.close();
 
   await createCallSession(server, session);
-  await captureWithText(tenant, 'You joined on another device', 'live-replaced');
+  await captureWithText(tenant.page, 'You joined on another device', 'call-live-replaced');
   await callHandler(server, call.host, 'revokeInvite', { inviteId: call.viewing.invites[0].id });
-  await captureWithText(tenant, 'You’re no longer in this viewing', 'live-revoked');
+  await captureWithText(tenant.page, 'You’re no longer in this viewing', 'call-live-revoked');
 });

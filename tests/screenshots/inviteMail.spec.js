@@ -1,5 +1,5 @@
 import { createViewing, getInviteLink } from '../fixtures/viewings.js';
-import { createSampleHome, getNoonInDays } from '../fixtures/viewingScenes.js';
+import { createSampleHome, getNoonInDays } from '../fixtures/sampleViewings.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
 import { test } from '../support/browser/test.js';
 import { callFunction } from '../support/functions.js';

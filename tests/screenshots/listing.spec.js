@@ -9,7 +9,7 @@ import { DAY_MS } from '../../functions/domain/time.js';
 import { createActiveProperty } from '../fixtures/properties.js';
 import { createEditorPage } from '../fixtures/propertyEditorPage.js';
 import { createViewing } from '../fixtures/viewings.js';
-import { captureScreen } from '../support/browser/captureScreen.js';
+import { captureScreen, scrollTo } from '../support/browser/captureScreen.js';
 import { test } from '../support/browser/test.js';
 import { createTestUser } from '../support/users.js';
 
@@ -76,10 +76,6 @@ async function createOtherProperties(server, ownerId) {
     photos: await getPhotos('cottage', 'outside'),
   });
 }
-
-const scrollTo = (locator) => ({
-  beforeCapture: () => locator.evaluate((element) => element.scrollIntoView({ block: 'center' })),
-});
 
 test('the Properties tab and Property detail', async ({ server, openPhone }) => {
   const landlord = await createTestUser(server);

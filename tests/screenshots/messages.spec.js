@@ -5,8 +5,8 @@ import { DELETED_PERSON_SUMMARY } from '../../functions/domain/users.js';
 import { createMessage, createThread } from '../fixtures/notes.js';
 import { grantPropertyAccess } from '../fixtures/properties.js';
 import { createViewing } from '../fixtures/viewings.js';
-import { createSampleHome } from '../fixtures/viewingScenes.js';
-import { captureScreen } from '../support/browser/captureScreen.js';
+import { createSampleHome } from '../fixtures/sampleViewings.js';
+import { captureScreen, captureWithText } from '../support/browser/captureScreen.js';
 import { COMMIT_REQUESTS, openThread, sendMessage } from '../support/browser/noteSteps.js';
 import { expect, test } from '../support/browser/test.js';
 import { callHandler } from '../support/handlers.js';
@@ -92,11 +92,6 @@ async function createInbox(server) {
   return { tenant, threads };
 }
 
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, `messages-${name}`);
-}
-
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test('list and threads', async ({ server, openPhone, allowFailedRequests }) => {
@@ -105,33 +100,33 @@ test('list and threads', async ({ server, openPhone, allowFailedRequests }) => {
   const phone = await openPhone(tenant);
   const { page } = phone;
   await page.getByRole('tab', { name: /^Messages/ }).click();
-  await captureWithText(page, 'Owen Larch', 'list');
+  await captureWithText(page, 'Owen Larch', 'messages-list');
   await page.getByRole('textbox', { name: 'Search people or homes' }).fill('penthouse');
-  await captureWithText(page, 'No matches', 'list-no-matches');
+  await captureWithText(page, 'No matches', 'messages-list-no-matches');
   await pressButton(page, 'Clear search');
 
   await openThread(page, 'Deleted user');
-  await captureWithText(page, /deleted their account/, 'thread-deleted');
+  await captureWithText(page, /deleted their account/, 'messages-thread-deleted');
   await pressButton(page, 'Back');
 
   await openThread(page, LONGEST_NAME);
   await server.firestore.doc(`users/${threads[2].landlordId}/blocks/${tenant.userId}`).set({});
   await sendMessage(page, 'Sorry, I have found another home.');
   await page.getByRole('textbox', { name: 'Your message' }).fill('Too long. '.repeat(201));
-  await captureWithText(page, /couldn’t receive/, 'thread-longest-refused');
+  await captureWithText(page, /couldn’t receive/, 'messages-thread-longest-refused');
   await pressButton(page, 'Delete');
   await pressButton(page, 'Back');
 
   await openThread(page, 'Imogen Hale');
-  await captureWithText(page, 'Thank you for the tour!', 'thread');
+  await captureWithText(page, 'Thank you for the tour!', 'messages-thread');
   await page.route(COMMIT_REQUESTS, (route) => route.abort());
   await sendMessage(page, 'Great. Is there room for a bike?');
   await expect(page.getByText('Not sent')).toBeVisible();
   await phone.setOnline(false);
   await sendMessage(page, 'I’d love to see it again on Saturday.');
-  await captureWithText(page, 'Sending…', 'thread-unsent');
+  await captureWithText(page, 'Sending…', 'messages-thread-unsent');
   await pressButton(page, 'Back');
-  await captureWithText(page, 'A message wasn’t sent', 'list-offline');
+  await captureWithText(page, 'A message wasn’t sent', 'messages-list-offline');
 });
 
 test('blocking and reporting', async ({ server, openPhone }) => {
@@ -139,26 +134,26 @@ test('blocking and reporting', async ({ server, openPhone }) => {
   const { page } = await openPhone(tenant);
   await openThread(page, 'Owen Larch');
   await pressButton(page, 'Block or report');
-  await captureWithText(page, 'Block Owen', 'menu');
+  await captureWithText(page, 'Block Owen', 'messages-menu');
   await pressButton(page, 'Report Owen');
   await pressButton(page, 'Send report');
-  await captureWithText(page, 'Choose a reason', 'report');
+  await captureWithText(page, 'Choose a reason', 'messages-report');
   await page.getByRole('radio', { name: 'Spam' }).click();
   await pressButton(page, 'Send report');
   await expect(page.getByText(/^Report sent/)).toBeVisible();
 
   await pressButton(page, 'Block or report');
   await pressButton(page, 'Block Owen');
-  await captureWithText(page, 'Block Owen?', 'block-dialog');
+  await captureWithText(page, 'Block Owen?', 'messages-block-dialog');
   await pressButton(page, 'Block');
-  await captureWithText(page, /^You blocked Owen/, 'thread-blocked');
+  await captureWithText(page, /^You blocked Owen/, 'messages-thread-blocked');
 
   await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: /Blocked people/ }).click();
-  await captureWithText(page, /^Since/, 'blocked-people');
+  await captureWithText(page, /^Since/, 'messages-blocked-people');
   await pressButton(page, 'Unblock Owen Larch');
-  await captureWithText(page, 'You haven’t blocked anyone', 'blocked-people-empty');
+  await captureWithText(page, 'You haven’t blocked anyone', 'messages-blocked-people-empty');
 });
 
 test('a first conversation', async ({ server, openPhone, allowFailedRequests }) => {
@@ -173,7 +168,7 @@ test('a first conversation', async ({ server, openPhone, allowFailedRequests }) 
   });
   const { page } = await openPhone(tenant);
   await page.getByRole('tab', { name: 'Messages' }).click();
-  await captureWithText(page, 'No messages yet', 'list-empty');
+  await captureWithText(page, 'No messages yet', 'messages-list-empty');
 
   await pressButton(page, 'Go to viewings');
   await page
@@ -186,10 +181,10 @@ test('a first conversation', async ({ server, openPhone, allowFailedRequests }) 
   await expect.poll(() => requests).toHaveLength(1);
   await captureScreen(page, 'messages-thread-loading');
   await requests[0].abort();
-  await captureWithText(page, 'We couldn’t load this', 'thread-error');
+  await captureWithText(page, 'We couldn’t load this', 'messages-thread-error');
   await page.unroute(/openThread/);
   await pressButton(page, 'Retry');
-  await captureWithText(page, 'Say hello', 'thread-empty');
+  await captureWithText(page, 'Say hello', 'messages-thread-empty');
 });
 
 test('the e-mail that a report sends to support', async ({ server, page }) => {

@@ -6,7 +6,7 @@ import { createCallViewing } from '../fixtures/call.js';
 import { createComment } from '../fixtures/notes.js';
 import { createActiveProperty } from '../fixtures/properties.js';
 import { joinCall, removeCamera, waitForVideo } from '../support/browser/calls.js';
-import { captureScreen } from '../support/browser/captureScreen.js';
+import { captureScreen, captureWithText } from '../support/browser/captureScreen.js';
 import { COMMIT_REQUESTS, openPanel, postComment } from '../support/browser/noteSteps.js';
 import { expect, test } from '../support/browser/test.js';
 
@@ -34,11 +34,6 @@ async function joinMewsViewing(server, openPhone, questions) {
   return { viewing: call.viewing, host, tenant };
 }
 
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, `notes-${name}`);
-}
-
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const selectTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
@@ -46,7 +41,7 @@ test('comments, rating, questions and property', async ({ server, openPhone }) =
   const { viewing, host, tenant } = await joinMewsViewing(server, openPhone, QUESTIONS);
   const { page } = tenant;
   await openPanel(page);
-  await captureWithText(page, 'No comments yet', 'comments-empty');
+  await captureWithText(page, 'No comments yet', 'notes-comments-empty');
 
   await page.getByRole('radio', { name: 'Thumbs up' }).click();
   await postComment(page, 'Worktop is worn beside the sink', { sentiment: 'Concern' });
@@ -57,30 +52,30 @@ test('comments, rating, questions and property', async ({ server, openPhone }) =
     sentiment: 'neutral',
     text: 'It’s being replaced this month',
   });
-  await captureWithText(host.page, 'It’s being replaced this month', 'overlay-host');
+  await captureWithText(host.page, 'It’s being replaced this month', 'notes-overlay-host');
   await page.getByRole('radio', { name: 'Positive' }).click();
   await page.getByRole('textbox', { name: 'Your comment' }).fill('Room for a six-seat table');
-  await captureWithText(page, 'It’s being replaced this month', 'comments');
+  await captureWithText(page, 'It’s being replaced this month', 'notes-comments');
   await pressButton(page, 'Add a note');
   await page.getByRole('textbox', { name: 'Note' }).fill('Loved the courtyard.');
-  await captureWithText(page, 'A note on your rating', 'rating-note');
+  await captureWithText(page, 'A note on your rating', 'notes-rating-note');
   await pressButton(page, 'Save note');
 
   await selectTab(page, 'Questions');
   await page.getByRole('radio', { name: 'Yes' }).click();
-  await captureWithText(page, /^Saved$/, 'questions');
+  await captureWithText(page, /^Saved$/, 'notes-questions');
   await page.getByRole('textbox', { name: /like changed/ }).fill('A new worktop, please');
   await expect(page.getByText(/^Saved$/)).toHaveCount(2);
   await captureScreen(page, 'notes-questions-typing');
   await selectTab(page, 'Property');
-  await captureWithText(page, 'Floorplans', 'property');
+  await captureWithText(page, 'Floorplans', 'notes-property');
   await pressButton(page, 'Close panel');
-  await captureWithText(page, 'It’s being replaced this month', 'overlay-tenant');
+  await captureWithText(page, 'It’s being replaced this month', 'notes-overlay-tenant');
 
   await openPanel(host.page);
   await postComment(host.page, 'A long remark. '.repeat(40).slice(0, COMMENT_MAX_LENGTH));
   await host.page.getByRole('textbox', { name: 'Your comment' }).fill('Too long. '.repeat(51));
-  await captureWithText(host.page, '10 over', 'comments-host-longest');
+  await captureWithText(host.page, '10 over', 'notes-comments-host-longest');
 });
 
 test('screenshots and unsent notes', async ({ server, openPhone, allowFailedRequests }) => {
@@ -91,20 +86,20 @@ test('screenshots and unsent notes', async ({ server, openPhone, allowFailedRequ
   await host.page.getByRole('radio', { name: 'Kitchen' }).click();
   await openPanel(page);
   await selectTab(page, 'Questions');
-  await captureWithText(page, 'No questions for this home', 'questions-empty');
+  await captureWithText(page, 'No questions for this home', 'notes-questions-empty');
   await selectTab(page, 'Captures');
-  await captureWithText(page, 'No screenshots yet', 'captures-empty');
+  await captureWithText(page, 'No screenshots yet', 'notes-captures-empty');
 
   await pressButton(page, 'Screenshot');
-  await captureWithText(page, 'Keep “Kitchen”', 'tag-sheet');
+  await captureWithText(page, 'Keep “Kitchen”', 'notes-tag-sheet');
   await pressButton(page, 'Keep “Kitchen”');
   await page.getByRole('button', { name: /, Kitchen$/ }).click();
-  await captureWithText(page, 'Save to Photos', 'viewer');
+  await captureWithText(page, 'Save to Photos', 'notes-viewer');
   await pressButton(page, 'Change room');
-  await captureWithText(page, 'Balcony', 'viewer-rooms');
+  await captureWithText(page, 'Balcony', 'notes-viewer-rooms');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Delete screenshot');
-  await captureWithText(page, 'Delete this screenshot?', 'viewer-delete');
+  await captureWithText(page, 'Delete this screenshot?', 'notes-viewer-delete');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Close');
 
@@ -120,9 +115,9 @@ test('screenshots and unsent notes', async ({ server, openPhone, allowFailedRequ
   await expect(page.getByText('Not sent')).toHaveCount(2);
   await captureScreen(page, 'notes-comments-failed');
   await selectTab(page, 'Captures');
-  await captureWithText(page, 'Garden', 'captures');
+  await captureWithText(page, 'Garden', 'notes-captures');
   await page.getByRole('button', { name: /Garden, Not sent$/ }).click();
-  await captureWithText(page, /only on this phone/, 'viewer-failed');
+  await captureWithText(page, /only on this phone/, 'notes-viewer-failed');
 
   await finishViewing(server, viewing.id);
   const sendButton = page.getByRole('button', { name: 'Send as message' });

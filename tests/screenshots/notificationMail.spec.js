@@ -6,7 +6,7 @@ import { runPendingReports } from '../fixtures/account.js';
 import { createComment, createFeedback, createMessage, createThread } from '../fixtures/notes.js';
 import { createUsers, runSweepAfter } from '../fixtures/notifications.js';
 import { createViewing } from '../fixtures/viewings.js';
-import { createSampleHome } from '../fixtures/viewingScenes.js';
+import { createSampleHome } from '../fixtures/sampleViewings.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
 import { test } from '../support/browser/test.js';
 import { listMail } from '../support/mail.js';

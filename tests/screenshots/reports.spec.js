@@ -10,7 +10,7 @@ import {
   STORAGE_QUESTION,
 } from '../fixtures/reports.js';
 import { openLobby } from '../support/browser/calls.js';
-import { captureScreen } from '../support/browser/captureScreen.js';
+import { captureScreen, captureWithText } from '../support/browser/captureScreen.js';
 import { expect, test } from '../support/browser/test.js';
 import { createTestUser } from '../support/users.js';
 
@@ -78,15 +78,10 @@ function getButton(page, name) {
   return page.getByRole('button', { name }).last();
 }
 
-async function captureWhenVisible(page, name, text) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, `reports-${name}`);
-}
-
 test('empty tab', async ({ server, openPhone }) => {
   const { page } = await openPhone(await createTestUser(server, { role: 'tenant' }));
   await page.getByRole('tab', { name: 'Reports' }).click();
-  await captureWhenVisible(page, 'empty', 'No reports yet');
+  await captureWithText(page, 'No reports yet', 'reports-empty');
 });
 
 test('tab and Compare', async ({ server, openPhone }) => {
@@ -102,7 +97,7 @@ test('tab and Compare', async ({ server, openPhone }) => {
   }
   const { page } = await openPhone(tenant);
   await page.getByRole('tab', { name: 'Reports' }).click();
-  await captureWhenVisible(page, 'list', 'Lowest rent');
+  await captureWithText(page, 'Lowest rent', 'reports-list');
 
   await getButton(page, 'Compare').click();
   for (const name of [/Mews house/, /Brick loft/, /Garden cottage/]) {
@@ -110,7 +105,7 @@ test('tab and Compare', async ({ server, openPhone }) => {
   }
   await captureScreen(page, 'reports-selection');
   await getButton(page, 'Compare 3 reports').click();
-  await captureWhenVisible(page, 'compare', 'Rent per month');
+  await captureWithText(page, 'Rent per month', 'reports-compare');
 
   await getButton(page, 'Add or remove reports').click();
   await page.getByRole('checkbox', { name: /Victorian/ }).click();
@@ -122,7 +117,7 @@ test('tab and Compare', async ({ server, openPhone }) => {
   });
 
   await getButton(page, /Open the report for A wonderfully/).click();
-  await captureWhenVisible(page, 'long-title', 'Page 1 of');
+  await captureWithText(page, 'Page 1 of', 'reports-long-title');
 });
 
 test("tenant's report", async ({ server, openPhone }) => {
@@ -131,7 +126,7 @@ test("tenant's report", async ({ server, openPhone }) => {
   const { page } = phone;
   await page.getByRole('tab', { name: 'Reports' }).click();
   await getButton(page, /Mews house/).click();
-  await captureWhenVisible(page, 'ready', 'Page 1 of');
+  await captureWithText(page, 'Page 1 of', 'reports-ready');
   await getButton(page, 'Next page').click();
   await captureScreen(page, 'reports-second-page', {
     beforeCapture: () => getButton(page, 'Next page').scrollIntoViewIfNeeded(),
@@ -141,7 +136,7 @@ test("tenant's report", async ({ server, openPhone }) => {
   await captureScreen(page, 'reports-full-screen');
   await getButton(page, 'Close').click();
   await getButton(page, /Edit your answers/).click();
-  await captureWhenVisible(page, 'edit-answers', 'What would you change?');
+  await captureWithText(page, 'What would you change?', 'reports-edit-answers');
   await getButton(page, 'Done').click();
   await getButton(page, 'Back').click();
   await getButton(page, /Mews house/).click();
@@ -150,20 +145,20 @@ test("tenant's report", async ({ server, openPhone }) => {
     state: 'generating',
     dueAt: new Date(Date.now() + HOUR_MS),
   });
-  await captureWhenVisible(page, 'updating', 'Adding the latest changes');
+  await captureWithText(page, 'Adding the latest changes', 'reports-updating');
   const failure = { state: 'failed', failureCode: 'report-storage-unavailable', dueAt: null };
   await updateReport(server, report.id, failure);
-  await captureWhenVisible(page, 'update-failed', 'We couldn’t update this report');
+  await captureWithText(page, 'We couldn’t update this report', 'reports-update-failed');
   await updateReport(server, report.id, { state: 'generating', pdfKey: null, summaryJson: null });
-  await captureWhenVisible(page, 'preparing', 'Preparing the report');
+  await captureWithText(page, 'Preparing the report', 'reports-preparing');
   await updateReport(server, report.id, failure);
-  await captureWhenVisible(page, 'failed', 'We couldn’t make this report');
+  await captureWithText(page, 'We couldn’t make this report', 'reports-failed');
   await getButton(page, 'Retry').click();
   await expect(page.getByText('Page 1 of')).toBeVisible();
 
   await anonymizeReports(server, host.userId);
   await expect(page.getByRole('heading', { name: 'Deleted property' })).toBeVisible();
-  await captureWhenVisible(page, 'deleted-landlord', 'Page 1 of');
+  await captureWithText(page, 'Page 1 of', 'reports-deleted-landlord');
 });
 
 test('report that was never opened, offline', async ({ server, openPhone }) => {
@@ -172,7 +167,7 @@ test('report that was never opened, offline', async ({ server, openPhone }) => {
   await expect(phone.page.getByRole('img', { name: 'Rated 4 out of 5' }).last()).toBeVisible();
   await phone.setOnline(false);
   await getButton(phone.page, /Mews house/).click();
-  await captureWhenVisible(phone.page, 'offline', 'We couldn’t open the PDF');
+  await captureWithText(phone.page, 'We couldn’t open the PDF', 'reports-offline');
 });
 
 test("host's reports", async ({ server, openPhone }) => {
@@ -186,7 +181,7 @@ test("host's reports", async ({ server, openPhone }) => {
   await openLobby(phone);
   await finishViewing(server, viewing.id);
   await getButton(phone.page, /report/i).click();
-  await captureWhenVisible(phone.page, 'host-list', 'Reports by tenant');
+  await captureWithText(phone.page, 'Reports by tenant', 'reports-host-list');
   await getButton(phone.page, /Anya Brandt/).click();
-  await captureWhenVisible(phone.page, 'host-report', 'Page 1 of');
+  await captureWithText(phone.page, 'Page 1 of', 'reports-host-report');
 });

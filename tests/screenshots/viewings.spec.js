@@ -1,18 +1,18 @@
 import { format } from 'date-fns/format';
 import { MINUTE_MS } from '../../functions/domain/time.js';
 import { createViewing, getInviteLink } from '../fixtures/viewings.js';
-import { createSampleHome, createViewingScene, getNoonInDays } from '../fixtures/viewingScenes.js';
-import { captureScreen } from '../support/browser/captureScreen.js';
+import {
+  createSampleHome,
+  createSampleViewings,
+  getNoonInDays,
+} from '../fixtures/sampleViewings.js';
+import { captureScreen, scrollTo } from '../support/browser/captureScreen.js';
 import { expect, test } from '../support/browser/test.js';
 import { getButton, openViewingsTab, pickStartTime } from '../support/browser/viewingSteps.js';
 import { createTestUser, createUniqueEmail } from '../support/users.js';
 
-function scrollTo(locator) {
-  return { beforeCapture: () => locator.scrollIntoViewIfNeeded() };
-}
-
 test('host tab and viewing detail', async ({ server, openPhone }) => {
-  const { host, viewings } = await createViewingScene(server);
+  const { host, viewings } = await createSampleViewings(server);
   const phone = await openPhone(host);
   const { page } = phone;
   const openViewing = ({ invites }) => phone.openLink(getInviteLink(server, invites[0].id));
@@ -94,7 +94,7 @@ test('schedule form', async ({ server, openPhone }) => {
 });
 
 test('tenant tab and invites', async ({ server, openPhone }) => {
-  const { tenant, viewings } = await createViewingScene(server);
+  const { tenant, viewings } = await createSampleViewings(server);
   const phone = await openPhone(tenant);
   const { page } = phone;
   await expect(page.getByText(/Report ready/)).toBeVisible();

@@ -7,7 +7,7 @@ import { createOutbox } from '../../src/services/outbox/outbox.js';
 const NO_RESPONSE = new Promise(() => {});
 
 /** By the name of a server behaviour: whether it commits the write, and how it responds. */
-export const SERVER_BEHAVIORS = {
+const SERVER_BEHAVIORS = {
   accept: { isCommitted: true, respond: async () => {} },
   loseResponse: { isCommitted: true, respond: () => NO_RESPONSE },
   commitThenFail: { isCommitted: true, respond: () => rejectWith('network') },

@@ -36,7 +36,7 @@ export function setUpRules({ projectId = createProjectId() } = {}) {
   afterAll(() => environment.cleanup());
 
   /** Writes `{ path: fields }` with the rules off. */
-  function seed(documents) {
+  function seedDocuments(documents) {
     return environment.withSecurityRulesDisabled((context) => {
       const firestore = context.firestore();
       const batch = writeBatch(firestore);
@@ -48,7 +48,7 @@ export function setUpRules({ projectId = createProjectId() } = {}) {
   }
 
   return {
-    seed,
+    seedDocuments,
 
     /** A client for `userId`, or a signed-out one for null. `claims` go into the ID token. */
     getFirestore(userId, claims) {
@@ -61,7 +61,7 @@ export function setUpRules({ projectId = createProjectId() } = {}) {
     /** Seeds a `users` document and returns its ID. */
     async createUser(fields) {
       const userId = randomUUID();
-      await seed({ [`users/${userId}`]: createUserFields(fields) });
+      await seedDocuments({ [`users/${userId}`]: createUserFields(fields) });
       return userId;
     },
   };

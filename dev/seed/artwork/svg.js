@@ -42,7 +42,7 @@ export function drawRepeated(count, drawItem) {
 }
 
 /** Joins nested arrays of markup, skipping `false` and `undefined`. */
-export function joinMarkup(...parts) {
+function joinMarkup(...parts) {
   return parts.flat(Infinity).filter(Boolean).join('');
 }
 

@@ -14,7 +14,7 @@ async function isViewingHost(reader, { viewingId }) {
   return (await reader.getDocument(`viewings/${viewingId}`))?.hostId === reader.userId;
 }
 
-async function isOwnersGuest(reader, { viewingId, ownerId }) {
+async function isViewingParticipant(reader, { viewingId, ownerId }) {
   const viewing = await reader.getDocument(`viewings/${viewingId}`);
   return viewing?.hostId === ownerId && viewing.participantIds.includes(reader.userId);
 }
@@ -31,7 +31,7 @@ function isOwnersLandlord(reader, { ownerId }) {
 const READ_CONDITIONS = {
   photo: [hasPropertyAccess, isSharedCover],
   floorplan: [hasPropertyAccess],
-  historyPhoto: [isOwnersGuest, isSharedCover],
+  historyPhoto: [isViewingParticipant, isSharedCover],
   screenshot: [isViewingHost],
   report: [isViewingHost],
   avatar: [isOwnersTenant, isOwnersLandlord],

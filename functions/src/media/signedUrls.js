@@ -1,7 +1,7 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
 import { formatMediaUrl } from '../../domain/media.js';
 import { getOriginalKey } from '../../domain/storageKeys.js';
 import { HOUR_MS } from '../../domain/time.js';
+import { areSignaturesEqual, signMessage } from '../core/signatures.js';
 
 /** One to two hours ahead and constant within a clock hour, so HTTP caches see a stable URL. */
 export function getUrlExpiry(context) {
@@ -10,19 +10,12 @@ export function getUrlExpiry(context) {
 
 /** One signature covers a file and its thumbnail. */
 export function createSignature(context, { objectKey, expiresAt }) {
-  return createHmac('sha256', context.config.signingSecret)
-    .update(`media-url:${getOriginalKey(objectKey)}:${expiresAt}`)
-    .digest('base64url');
+  return signMessage(context, `media-url:${getOriginalKey(objectKey)}:${expiresAt}`);
 }
 
 export function isSignatureValid(context, { objectKey, expiresAt, signature }) {
-  const expected = Buffer.from(createSignature(context, { objectKey, expiresAt }));
-  const actual = Buffer.from(signature);
-  return (
-    expiresAt > context.getNow() &&
-    actual.length === expected.length &&
-    timingSafeEqual(actual, expected)
-  );
+  const expectedSignature = createSignature(context, { objectKey, expiresAt });
+  return expiresAt > context.getNow() && areSignaturesEqual(expectedSignature, signature);
 }
 
 /** Grants whoever holds the URL access to `objectKey`. The caller has already authorised them. */

@@ -1,16 +1,10 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { areSignaturesEqual, signMessage } from '../core/signatures.js';
 
 /** Derived from the invite ID, so it can be mailed again and is never stored. */
 export function createInviteToken(context, inviteId) {
-  return createHmac('sha256', context.config.signingSecret)
-    .update(`invite:${inviteId}`)
-    .digest('base64url');
+  return signMessage(context, `invite:${inviteId}`);
 }
 
 export function isValidInviteToken(context, inviteId, token) {
-  const expectedToken = Buffer.from(createInviteToken(context, inviteId));
-  const receivedToken = Buffer.from(token);
-  return (
-    expectedToken.length === receivedToken.length && timingSafeEqual(expectedToken, receivedToken)
-  );
+  return areSignaturesEqual(createInviteToken(context, inviteId), token);
 }

@@ -1,4 +1,4 @@
-import { FloorplanViewerScreen } from '../../screens/media/FloorplanViewerScreen.js';
+import { DocumentViewerScreen } from '../../screens/media/DocumentViewerScreen.js';
 import { GalleryScreen } from '../../screens/media/GalleryScreen.js';
 
 // The viewers use horizontal swipes themselves, so the swipe-back gesture is off.
@@ -6,5 +6,5 @@ const VIEWER_OPTIONS = { animation: 'fade', gestureEnabled: false };
 
 export const mediaRoutes = [
   { name: 'Gallery', component: GalleryScreen, options: VIEWER_OPTIONS },
-  { name: 'FloorplanViewer', component: FloorplanViewerScreen, options: VIEWER_OPTIONS },
+  { name: 'DocumentViewer', component: DocumentViewerScreen, options: VIEWER_OPTIONS },
 ];

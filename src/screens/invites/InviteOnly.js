@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { formatCount } from '../../../functions/domain/text.js';
 import { Button } from '../../components/common/Button.js';
-import { Dialog } from '../../components/common/Dialog.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { Avatar } from '../../components/users/Avatar.js';
+import { SignOutDialog } from '../../components/users/SignOutDialog.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useConnectivity } from '../../hooks/useConnectivity.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -48,13 +47,9 @@ export function InviteOnly({ link }) {
           </>
         }
       />
-      <Dialog
+      <SignOutDialog
         isVisible={isDialogVisible}
-        icon="cloud-off-outline"
-        title="Sign out now?"
-        message={`${formatCount(unsentCount, 'item')} on this phone will be lost without being sent.`}
-        confirmLabel="Sign out"
-        isDestructive
+        unsentCount={unsentCount}
         onConfirm={accountSwitch.run}
         onCancel={() => setIsDialogVisible(false)}
       />

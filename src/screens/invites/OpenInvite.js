@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { listRoomCounts } from '../../../functions/domain/properties.js';
 import { formatRent } from '../../../functions/domain/rent.js';
-import { formatCount } from '../../../functions/domain/text.js';
 import { AppText } from '../../components/common/AppText.js';
 import { ListCard } from '../../components/common/Card.js';
 import { IconButton } from '../../components/common/IconButton.js';
@@ -57,9 +57,7 @@ export function OpenInvite({ invite, now }) {
       >
         <View style={styles.facts}>
           <AppText variant="title">{formatRent(property)}</AppText>
-          <AppText variant="label">
-            {`${formatCount(property.bedrooms, 'bedroom')} · ${formatCount(property.bathrooms, 'bathroom')}`}
-          </AppText>
+          <AppText variant="label">{listRoomCounts(property).join(' · ')}</AppText>
         </View>
       </InviteHeading>
       <ListCard>

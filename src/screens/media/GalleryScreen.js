@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gallery } from 'react-native-zoom-toolkit';
+import { ROOM_LABELS } from '../../../functions/domain/rooms.js';
 import { AppText } from '../../components/common/AppText.js';
 import { Screen } from '../../components/common/Screen.js';
 import { ScreenHeader } from '../../components/common/ScreenHeader.js';
@@ -15,7 +16,7 @@ const MAX_SCALE = 4;
 const MOUNTED_PHOTO_COUNT = 3;
 
 export function GalleryScreen({ navigation, route }) {
-  const { heading = 'Photos', title, photos, initialIndex = 0 } = route.params;
+  const { title, photos, initialIndex = 0 } = route.params;
   const galleryRef = useRef(null);
   const [containerSize, onLayout] = useLayoutSize();
   const [index, setIndex] = useState(initialIndex);
@@ -39,8 +40,7 @@ export function GalleryScreen({ navigation, route }) {
       <FittedImage
         key={retryCount}
         storageKey={photo.storageKey}
-        localFile={photo.localFile}
-        label={photo.caption ?? `Photo ${photoIndex + 1}`}
+        label={ROOM_LABELS[photo.roomTag] ?? `Photo ${photoIndex + 1}`}
         containerSize={containerSize}
         onLoad={() => setPhotoError(photo, null)}
         onError={(photoError) => setPhotoError(photo, photoError)}
@@ -52,7 +52,7 @@ export function GalleryScreen({ navigation, route }) {
     <Screen
       isDark
       isScrollable={false}
-      header={<ScreenHeader isDark title={heading} subtitle={title} onClose={navigation.goBack} />}
+      header={<ScreenHeader isDark title="Photos" subtitle={title} onClose={navigation.goBack} />}
     >
       <View style={styles.stage} onLayout={onLayout}>
         {containerSize && (
@@ -76,7 +76,7 @@ export function GalleryScreen({ navigation, route }) {
       </View>
       <View style={styles.caption}>
         <AppText variant="h4" color={colors.onDark} numberOfLines={1} style={styles.room}>
-          {photos[index].caption}
+          {ROOM_LABELS[photos[index].roomTag]}
         </AppText>
         <AppText aria-live="polite" variant="label" weight="medium" color={colors.secondaryOnDark}>
           {index + 1} of {photos.length}

@@ -31,11 +31,7 @@ export function ThumbnailStrip({ photos, selectedIndex, onSelect }) {
           onPress={() => onSelect(index)}
           style={[styles.item, index === selectedIndex && styles.selected]}
         >
-          <StoredImage
-            storageKey={photo.storageKey}
-            localFile={photo.localFile}
-            style={styles.thumbnail}
-          />
+          <StoredImage storageKey={photo.storageKey} style={styles.thumbnail} />
         </PressableArea>
       ))}
     </ScrollView>

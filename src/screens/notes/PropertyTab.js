@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { listRoomCounts } from '../../../functions/domain/properties.js';
 import { formatRent } from '../../../functions/domain/rent.js';
 import { ROOM_LABELS } from '../../../functions/domain/rooms.js';
-import { formatCount } from '../../../functions/domain/text.js';
 import { AppText } from '../../components/common/AppText.js';
 import { SectionHeader } from '../../components/common/SectionHeader.js';
 import { FloorplanPreview } from '../../components/media/FloorplanPreview.js';
@@ -13,16 +13,11 @@ import { PanelQueryState } from './PanelState.js';
 import { PanelTile, TILE_PADDING } from './PanelTile.js';
 
 function PropertyFacts({ property }) {
-  const facts = [
-    property.bedrooms === 0 ? 'Studio' : formatCount(property.bedrooms, 'bedroom'),
-    formatCount(property.bathrooms, 'bathroom'),
-  ];
-
   return (
     <View>
       <AppText variant="h4">{formatRent(property)}</AppText>
       <AppText variant="label" color={colors.secondary}>
-        {[facts.join(' · '), property.addressText].filter(Boolean).join('\n')}
+        {[listRoomCounts(property).join(' · '), property.addressText].filter(Boolean).join('\n')}
       </AppText>
     </View>
   );
@@ -44,10 +39,7 @@ export function PropertyTab({ viewing: { propertyId, property } }) {
   const query = usePropertyMedia(propertyId);
 
   function openGallery(initialIndex) {
-    const photos = query.data.photos.map(({ storageKey, roomTag }) => ({
-      storageKey,
-      caption: ROOM_LABELS[roomTag],
-    }));
+    const { photos } = query.data;
     navigation.navigate('Gallery', { title: property.title, photos, initialIndex });
   }
 
@@ -70,7 +62,9 @@ export function PropertyTab({ viewing: { propertyId, property } }) {
         key={floorplan.id}
         label={`Floorplan ${floorplan.name}`}
         title={floorplan.name}
-        onPress={() => navigation.navigate('FloorplanViewer', { title: property.title, floorplan })}
+        onPress={() =>
+          navigation.navigate('DocumentViewer', { title: property.title, file: floorplan })
+        }
       >
         <FloorplanPreview storageKey={floorplan.storageKey} style={StyleSheet.absoluteFill} />
       </PanelTile>

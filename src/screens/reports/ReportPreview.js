@@ -40,7 +40,7 @@ function PreviewPages({ file, title }) {
 
   function openFullScreen() {
     const document = { storageKey: file.pdfKey, mimeType: PDF_MIME_TYPE, name: 'Viewing report' };
-    navigation.navigate('FloorplanViewer', { title, floorplan: document });
+    navigation.navigate('DocumentViewer', { title, file: document });
   }
 
   return (

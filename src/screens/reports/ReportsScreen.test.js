@@ -29,13 +29,13 @@ function renderWithReports(ScreenComponent, { reports = REPORTS, ratingsState, p
   });
 }
 
-function press(role, name) {
+function pressElement(role, name) {
   return fireEventAsync.press(screen.getByRole(role, { name }));
 }
 
 async function selectReports(...titles) {
-  await press('button', 'Compare');
-  for (const title of titles) await press('checkbox', new RegExp(title));
+  await pressElement('button', 'Compare');
+  for (const title of titles) await pressElement('checkbox', new RegExp(title));
 }
 
 describe('Reports tab', () => {
@@ -48,7 +48,7 @@ describe('Reports tab', () => {
   test('sorts by rent', async () => {
     await renderWithReports(ReportsScreen);
 
-    await press('radio', 'Lowest rent');
+    await pressElement('radio', 'Lowest rent');
 
     const titles = screen.getAllByText(/^Home/).map((text) => text.props.children);
     expect(titles).toEqual(['Home 1', 'Home 2', 'Home 4', 'Home 3', 'Home 0']);
@@ -83,7 +83,7 @@ describe('Reports tab', () => {
     const { navigation } = await renderWithReports(ReportsScreen);
     await selectReports('Home 3', 'Home 1');
 
-    await press('button', 'Compare 2 reports');
+    await pressElement('button', 'Compare 2 reports');
 
     expect(navigation.getCurrentRoute().params).toEqual({ reportIds: ['home3', 'home1'] });
   });
@@ -101,7 +101,7 @@ describe('Compare', () => {
   test('opens the report of a column', async () => {
     const { navigation } = await renderWithReports(CompareScreen, { params });
 
-    await press('button', /Open the report for Home 1/);
+    await pressElement('button', /Open the report for Home 1/);
 
     expect(navigation.getCurrentRoute().params).toEqual({ viewingId: 'home1', tenantId: 'user-1' });
   });
@@ -109,9 +109,9 @@ describe('Compare', () => {
   test('adds a column', async () => {
     await renderWithReports(CompareScreen, { params });
 
-    await press('button', 'Add or remove reports');
-    await press('checkbox', /Home 2/);
-    await press('button', 'Compare 3 reports');
+    await pressElement('button', 'Add or remove reports');
+    await pressElement('checkbox', /Home 2/);
+    await pressElement('button', 'Compare 3 reports');
 
     expect(await screen.findByLabelText('Home 2, Rent per month: £1,500')).toBeOnTheScreen();
   });

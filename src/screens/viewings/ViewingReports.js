@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { ListCard } from '../../components/common/Card.js';
 import { Notice } from '../../components/common/Notice.js';
 import { QueryState } from '../../components/common/QueryState.js';
 import { SkeletonRows } from '../../components/common/Skeleton.js';
-import { TenantReportRow } from '../../components/reports/TenantReportRow.js';
+import { TenantReportList } from '../../components/reports/TenantReportList.js';
 import { ViewingSection } from '../../components/viewings/ViewingSection.js';
 import { useViewingReports } from '../../hooks/reports/useViewingReports.js';
 
@@ -19,17 +18,10 @@ export function ViewingReports({ viewingId }) {
         empty={<Notice message="No reports here. One is made for each tenant who joins." />}
       >
         {(reports) => (
-          <ListCard>
-            {reports.map((report) => (
-              <TenantReportRow
-                key={report.id}
-                report={report}
-                onPress={() =>
-                  navigation.navigate('Report', { viewingId, tenantId: report.tenantId })
-                }
-              />
-            ))}
-          </ListCard>
+          <TenantReportList
+            reports={reports}
+            onOpenReport={({ tenantId }) => navigation.navigate('Report', { viewingId, tenantId })}
+          />
         )}
       </QueryState>
     </ViewingSection>

@@ -1,3 +1,4 @@
+import { listRoomCounts } from '../../../functions/domain/properties.js';
 import { DELETED_QUESTION_TEXT } from '../../../functions/domain/account.js';
 import { formatRent, formatRentAmount, getMonthlyRent } from '../../../functions/domain/rent.js';
 import { formatAnswer, getAverageRating } from '../../../functions/domain/reports.js';
@@ -36,7 +37,7 @@ function createRentCells(reports) {
 }
 
 function createRoomCell({ property: { bedrooms, bathrooms } }) {
-  const text = `${formatCount(bedrooms, 'bedroom')}, ${formatCount(bathrooms, 'bathroom')}`;
+  const text = listRoomCounts({ bedrooms, bathrooms }).join(', ');
   return { text, bedrooms, bathrooms };
 }
 

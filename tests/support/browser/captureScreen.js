@@ -74,3 +74,16 @@ export async function captureScreen(page, name, { beforeCapture } = {}) {
   expect.soft(await listAccessibilityFindings(page), `axe-core on ${name}`).toEqual([]);
   await page.setViewportSize(originalViewport);
 }
+
+/** Waits for `text`, then captures the screen as `name`. */
+export async function captureWithText(page, text, name) {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+/** The `captureScreen` options that bring `locator` into view at each size. */
+export function scrollTo(locator) {
+  return {
+    beforeCapture: () => locator.evaluate((element) => element.scrollIntoView({ block: 'center' })),
+  };
+}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ROOM_LABELS } from '../../../../functions/domain/rooms.js';
 import { Button } from '../../../components/common/Button.js';
 import { Card } from '../../../components/common/Card.js';
 import { IconButton } from '../../../components/common/IconButton.js';
@@ -41,11 +40,7 @@ export function PropertyDetail({ property, mediaQuery }) {
   const openEditor = () => navigation.navigate('PropertyEditor', { propertyId });
 
   function openGallery(initialIndex) {
-    const galleryPhotos = photos.map(({ storageKey, roomTag }) => ({
-      storageKey,
-      caption: ROOM_LABELS[roomTag],
-    }));
-    navigation.navigate('Gallery', { title, photos: galleryPhotos, initialIndex });
+    navigation.navigate('Gallery', { title, photos, initialIndex });
   }
 
   const footer = isOwner ? (

@@ -78,7 +78,7 @@ export function ResourceRows({ property, mediaQuery, isOwner }) {
                   : 'Floorplan · Image'
               }
               onPress={() =>
-                navigation.navigate('FloorplanViewer', { title: property.title, floorplan })
+                navigation.navigate('DocumentViewer', { title: property.title, file: floorplan })
               }
               style={styles.row}
             />

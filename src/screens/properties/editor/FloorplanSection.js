@@ -65,7 +65,10 @@ export function FloorplanSection({ draft, importState }) {
               key={floorplan.id}
               floorplan={floorplan}
               onView={() =>
-                navigation.navigate('FloorplanViewer', { title: draft.values.title, floorplan })
+                navigation.navigate('DocumentViewer', {
+                  title: draft.values.title,
+                  file: floorplan,
+                })
               }
               onRename={() => nameSheet.open(floorplan)}
               onOpenMenu={() => menu.open(floorplan, index)}

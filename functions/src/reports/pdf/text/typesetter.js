@@ -56,7 +56,7 @@ export function createTypesetter() {
 
     function measureWord(
       word,
-      wordLevels = levels.slice(word.index, word.index + word.text.length),
+      wordLevels = levels.subarray(word.index, word.index + word.text.length),
     ) {
       const runs = shapeWord(word.text, wordLevels, style.weight);
       const widthEm = runs.reduce((total, run) => total + run.widthEm, 0);

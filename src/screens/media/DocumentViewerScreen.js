@@ -4,27 +4,27 @@ import { PDF_MIME_TYPE } from '../../../functions/domain/media.js';
 import { Screen } from '../../components/common/Screen.js';
 import { ScreenHeader } from '../../components/common/ScreenHeader.js';
 import { spacing } from '../../theme/index.js';
-import { FloorplanControls } from './FloorplanControls.js';
-import { ImageFloorplan } from './ImageFloorplan.js';
+import { DocumentControls } from './DocumentControls.js';
+import { ImagePane } from './ImagePane.js';
 import { LoadFailure } from './LoadFailure.js';
-import { PdfFloorplan } from './PdfFloorplan.js';
+import { PdfPane } from './PdfPane.js';
 
-/** `floorplan` is a media record, which may carry a `localFile` before it is uploaded. */
-export function FloorplanViewerScreen({ navigation, route }) {
-  const { title, floorplan } = route.params;
+/** Shows a floorplan or a report. `file` is `{ storageKey, mimeType, name, localFile? }`. */
+export function DocumentViewerScreen({ navigation, route }) {
+  const { title, file } = route.params;
   const [page, setPage] = useState(1);
   const [pageCount, setPageCount] = useState(null);
   const [scale, setScale] = useState(1);
   const [error, setError] = useState(null);
-  const Floorplan = floorplan.mimeType === PDF_MIME_TYPE ? PdfFloorplan : ImageFloorplan;
+  const Pane = file.mimeType === PDF_MIME_TYPE ? PdfPane : ImagePane;
 
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader title={floorplan.name} subtitle={title} onClose={navigation.goBack} />}
+      header={<ScreenHeader title={file.name} subtitle={title} onClose={navigation.goBack} />}
       footer={
         !error && (
-          <FloorplanControls
+          <DocumentControls
             page={page}
             pageCount={pageCount}
             scale={scale}
@@ -38,8 +38,8 @@ export function FloorplanViewerScreen({ navigation, route }) {
         {error ? (
           <LoadFailure title="This file didn’t load" error={error} onRetry={() => setError(null)} />
         ) : (
-          <Floorplan
-            floorplan={floorplan}
+          <Pane
+            file={file}
             page={page}
             scale={scale}
             onLoad={(details) => setPageCount(details.pageCount)}

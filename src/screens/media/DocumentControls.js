@@ -5,7 +5,7 @@ import { MAX_DOCUMENT_SCALE } from '../../components/media/PdfDocument.js';
 import { colors, spacing } from '../../theme/index.js';
 
 /** `pageCount` is null for an image, and until a PDF has loaded. */
-export function FloorplanControls({ page, pageCount, scale, onPageChange, onScaleChange }) {
+export function DocumentControls({ page, pageCount, scale, onPageChange, onScaleChange }) {
   return (
     <View style={styles.row}>
       {pageCount !== null && (

@@ -5,7 +5,7 @@ import { MAX_DOCUMENT_SCALE } from '../../components/media/PdfDocument.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { FittedImage } from './FittedImage.js';
 
-export function ImageFloorplan({ floorplan, scale, onScaleChange, onError }) {
+export function ImagePane({ file, scale, onScaleChange, onError }) {
   const zoomRef = useRef(null);
   const [containerSize, onLayout] = useLayoutSize();
 
@@ -24,9 +24,9 @@ export function ImageFloorplan({ floorplan, scale, onScaleChange, onError }) {
           onGestureEnd={() => onScaleChange(zoomRef.current?.getState().scale ?? scale)}
         >
           <FittedImage
-            storageKey={floorplan.storageKey}
-            localFile={floorplan.localFile}
-            label={`Floorplan: ${floorplan.name}`}
+            storageKey={file.storageKey}
+            localFile={file.localFile}
+            label={`Floorplan: ${file.name}`}
             containerSize={containerSize}
             onError={onError}
           />

@@ -4,8 +4,8 @@ import { PdfDocument } from '../../components/media/PdfDocument.js';
 import { useDocumentUri } from '../../hooks/media/useDocumentUri.js';
 import { colors } from '../../theme/index.js';
 
-export function PdfFloorplan({ floorplan, page, scale, onLoad, onPageChange, onError }) {
-  const { uri, error } = useDocumentUri(floorplan);
+export function PdfPane({ file, page, scale, onLoad, onPageChange, onError }) {
+  const { uri, error } = useDocumentUri(file);
 
   useEffect(() => {
     if (error) onError(error);
