@@ -12,7 +12,7 @@ import {
   removeCamera,
   waitForVideo,
 } from '../support/browser/calls.js';
-import { captureScreen, captureWithText } from '../support/browser/captureScreen.js';
+import { captureWithText } from '../support/browser/captureScreen.js';
 import { createMediaProxy } from '../support/browser/mediaProxy.js';
 import { expect, test } from '../support/browser/test.js';
 import { callHandler } from '../support/handlers.js';
