@@ -19,9 +19,13 @@ const JEST = {
 };
 
 const PLAYWRIGHT = {
-  args: ['--workers=2', '--reporter=list,json'],
+  // The Firestore emulator can fail a commit while a listener closes. A retried test is listed.
+  args: ['--workers=2', '--retries=1', '--reporter=list,json'],
   env: { PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT_PATH },
-  getCounts: ({ stats }) => ({ passedCount: stats.expected, failedCount: stats.unexpected }),
+  getCounts: ({ stats }) => ({
+    passedCount: stats.expected + stats.flaky,
+    failedCount: stats.unexpected,
+  }),
 };
 
 async function runSuite(scriptName, { args, env, getCounts }) {
