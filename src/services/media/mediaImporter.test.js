@@ -180,10 +180,10 @@ describe('cropImage', () => {
     expect(await readCornerColors(await readFile(file))).toEqual(['blue', 'red', 'blue', 'red']);
   });
 
-  test('limits a rectangle that rounding pushed past the edge', async () => {
+  test('keeps a square crop square when rounding pushed it past the edge', async () => {
     const cropRect = { originX: -0.6, originY: 600.6, width: 1200.7, height: 1200 };
     const file = await importer.cropImage(await pickPortrait(), { cropRect });
-    expect(file).toMatchObject({ width: 1200, height: 1199 });
+    expect(file).toMatchObject({ width: 1200, height: 1200 });
   });
 });
 
