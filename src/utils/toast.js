@@ -1,19 +1,33 @@
+import { AccessibilityInfo } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { getErrorMessage } from './errorMessages/index.js';
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 6000;
+
+let hideTimeout = null;
 
 /** `toast` is the current message. `hostIds` lists the mounted ToastHosts, topmost last. */
 export const toastStore = createStore(() => ({ toast: null, hostIds: [] }));
 
+function presentToast(toast, durationMs) {
+  clearTimeout(hideTimeout);
+  hideTimeout = setTimeout(hideToast, durationMs);
+  toastStore.setState({ toast });
+  AccessibilityInfo.announceForAccessibility(toast.message);
+}
+
 /** Shows a confirmation. `action` is an optional `{ label, onPress }`, such as Undo. */
 export function showToast(message, action) {
-  toastStore.setState({ toast: { message, action, isError: false } });
+  presentToast({ message, action, isError: false }, action ? LONG_DURATION_MS : SHORT_DURATION_MS);
 }
 
 export function showErrorToast(error) {
-  toastStore.setState({ toast: { message: getErrorMessage(error), isError: true } });
+  presentToast({ message: getErrorMessage(error), isError: true }, LONG_DURATION_MS);
 }
 
 export function hideToast() {
+  clearTimeout(hideTimeout);
   toastStore.setState({ toast: null });
 }
 

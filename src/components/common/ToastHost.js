@@ -1,5 +1,5 @@
 import { useEffect, useId } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { colors, radii, shadows, sizes, spacing } from '../../theme/index.js';
@@ -8,20 +8,11 @@ import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { PressableArea } from './PressableArea.js';
 
-const SHORT_DURATION_MS = 3500;
-const LONG_DURATION_MS = 6000;
 const HEADER_HEIGHT = 60;
 
 function Toast({ toast }) {
   const insets = useSafeAreaInsets();
   const { message, action, isError } = toast;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const durationMs = toast.isError || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
-    const timeout = setTimeout(hideToast, durationMs);
-    return () => clearTimeout(timeout);
-  }, [toast]);
 
   function runAction() {
     hideToast();
