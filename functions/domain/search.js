@@ -5,12 +5,18 @@ function normalizeText(text) {
     .toLowerCase();
 }
 
-/** The `items` whose `getText(item)` has every word of `searchText`, ignoring case and accents. */
+/**
+ * The `items` whose `getText(item)` has every word of `searchText`, ignoring case and accents.
+ * Those with the words side by side come first: "flat 14" must not drown in the flats at number 14.
+ */
 export function searchItems(items, searchText, getText) {
   const words = normalizeText(searchText).split(/\s+/).filter(Boolean);
   if (words.length === 0) return items;
-  return items.filter((item) => {
-    const text = normalizeText(getText(item));
-    return words.every((word) => text.includes(word));
-  });
+
+  const phrase = words.join(' ');
+  return items
+    .map((item) => ({ item, text: normalizeText(getText(item)) }))
+    .filter(({ text }) => words.every((word) => text.includes(word)))
+    .sort((first, second) => second.text.includes(phrase) - first.text.includes(phrase))
+    .map(({ item }) => item);
 }
