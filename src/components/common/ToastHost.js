@@ -63,6 +63,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.secondaryOnDark,
     backgroundColor: colors.navyRaised,
     ...shadows.raised,
   },
