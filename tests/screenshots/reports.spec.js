@@ -2,6 +2,7 @@ import sharp from 'sharp';
 import { getSamplePhoto } from '../../dev/seed/artwork/sampleMedia.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/domain/time.js';
 import { anonymizeReports } from '../../functions/src/account/anonymizeReports.js';
+import { requestReportRegeneration } from '../../functions/src/reports/queueReports.js';
 import { finishViewing } from '../../functions/src/viewings/endViewing.js';
 import {
   addTenantNotes,
@@ -184,4 +185,36 @@ test("host's reports", async ({ server, openPhone }) => {
   await captureWithText(phone.page, 'Reports by tenant', 'reports-host-list');
   await getButton(phone.page, /Anya Brandt/).click();
   await captureWithText(phone.page, 'Page 1 of', 'reports-host-report');
+});
+
+test('Compare after one of its two reports has gone', async ({ server, openPhone }) => {
+  const { tenant, host } = await createHomeReport(server, 0);
+  const { reportId } = await createHomeReport(server, 1, { tenant, host });
+  const { page } = await openPhone(tenant);
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await getButton(page, 'Compare').click();
+  await page.getByRole('checkbox', { name: /Mews house/ }).click();
+  await page.getByRole('checkbox', { name: /Brick loft/ }).click();
+  await getButton(page, 'Compare 2 reports').click();
+  await server.firestore.doc(`reports/${reportId}`).delete();
+  await captureWithText(page, 'Not enough to compare', 'reports-compare-too-few');
+});
+
+test('saved copy of a report that has changed', async ({
+  server,
+  openPhone,
+  allowFailedRequests,
+}) => {
+  allowFailedRequests(/getMedia/);
+  const { tenant, report } = await createHomeReport(server, 0);
+  const { page } = await openPhone(tenant);
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await getButton(page, /Mews house/).click();
+  await expect(page.getByText('Page 1 of')).toBeVisible();
+  await page.route('**/getMedia**', (route) => route.abort());
+  await requestReportRegeneration(server, report.id);
+  await captureWithText(page, 'This is the copy saved on this phone', 'reports-saved-copy');
+
+  await server.firestore.doc(`reports/${report.id}`).delete();
+  await captureWithText(page, 'No report for this viewing', 'reports-missing');
 });

@@ -9,7 +9,7 @@ import { showErrorToast } from '../../utils/toast.js';
 import { useServices } from '../useServices.js';
 
 /**
- * The editor's form, written to the draft as it is typed. `save(status)` validates and requests
+ * The editor's form, written to the draft as it is typed. `saveProperty(status)` validates and requests
  * the save, or calls `onInvalid` with the invalid field names, of which `photos` may be one.
  */
 export function usePropertyForm(draft, onInvalid) {
@@ -38,7 +38,7 @@ export function usePropertyForm(draft, onInvalid) {
     [subscribe, propertyDrafts, propertyId],
   );
 
-  function save(status) {
+  function saveProperty(status) {
     setRequestedStatus(status);
     const photoFields = isPhotoMissing(draft, status) ? ['photos'] : [];
     const submitForm = handleSubmit(
@@ -57,7 +57,7 @@ export function usePropertyForm(draft, onInvalid) {
     photoError: isPhotoMissing(draft, requestedStatus)
       ? getErrorMessage({ code: 'photo-required' })
       : null,
-    save,
+    saveProperty,
     stopSave: () => propertyDrafts.stopSave(propertyId).catch(showErrorToast),
   };
 }

@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/common/Button.js';
 import { Illustration } from '../../components/common/Illustration.js';
 import { QueryState } from '../../components/common/QueryState.js';
 import { Screen } from '../../components/common/Screen.js';
 import { useSession } from '../../hooks/useSession.js';
 import { colors } from '../../theme/index.js';
+import { SignOutRow } from '../settings/SignOutRow.js';
 
 const LOGO_SIZE = 160;
 
 /** Continues the splash screen until the session and the profile are known. */
 export function LaunchScreen() {
-  const { profileQuery, signOut } = useSession();
+  const { profileQuery } = useSession();
 
   if (profileQuery.status !== 'offline' && profileQuery.status !== 'error') {
     return (
@@ -21,7 +21,7 @@ export function LaunchScreen() {
   }
 
   return (
-    <Screen footer={<Button label="Sign out" variant="outline" onPress={signOut} />}>
+    <Screen footer={<SignOutRow />}>
       <QueryState query={profileQuery}>{() => null}</QueryState>
     </Screen>
   );

@@ -53,7 +53,7 @@ export function PropertyEditor({ initialDraft }) {
         <SaveBar
           draft={draft}
           isImporting={importState?.isRunning ?? false}
-          onSave={form.save}
+          onSave={form.saveProperty}
           onStop={form.stopSave}
           onClose={closeEditor}
         />
