@@ -1,29 +1,14 @@
-import { createMessage, createMessages, createThread } from '../fixtures/notes.js';
+import { HOUR_MS } from '../../functions/domain/time.js';
+import { createConversation } from '../fixtures/conversation.js';
+import { createMessages } from '../fixtures/notes.js';
 import { COMMIT_REQUESTS, openThread, sendMessage } from '../support/browser/noteSteps.js';
 import { expect, test } from '../support/browser/test.js';
-import { createTestUser } from '../support/users.js';
-
-/** A thread between Laura Bennett and Tom Okafor, in which Tom has written once. */
-async function createConversation(server) {
-  const landlord = await createTestUser(server, { role: 'landlord' });
-  const tenant = await createTestUser(server, { role: 'tenant' });
-  const thread = await createThread(server, {
-    landlordId: landlord.userId,
-    tenantId: tenant.userId,
-  });
-  await createMessage(server, {
-    threadId: thread.id,
-    senderId: tenant.userId,
-    createdAt: Date.now() - 3_600_000,
-  });
-  return { landlord, tenant, thread };
-}
 
 test('a message is unread on the other phone until its thread is opened', async ({
   server,
   openPhone,
 }) => {
-  const { landlord, tenant } = await createConversation(server);
+  const { landlord, tenant } = await createConversation(server, { messageAgeMs: HOUR_MS });
   const [sender, recipient] = await Promise.all([openPhone(landlord), openPhone(tenant)]);
   await openThread(sender.page, 'Tom Okafor');
 
@@ -44,7 +29,7 @@ test('a message fails after three attempts and is sent on Retry', async ({
   allowFailedRequests,
 }) => {
   allowFailedRequests(COMMIT_REQUESTS);
-  const { landlord } = await createConversation(server);
+  const { landlord } = await createConversation(server, { messageAgeMs: HOUR_MS });
   const { page } = await openPhone(landlord);
   await openThread(page, 'Tom Okafor');
   let attemptCount = 0;
@@ -65,7 +50,7 @@ test('a message fails after three attempts and is sent on Retry', async ({
 });
 
 test('scrolling back loads earlier messages', async ({ server, openPhone }) => {
-  const { tenant, thread } = await createConversation(server);
+  const { tenant, thread } = await createConversation(server, { messageAgeMs: HOUR_MS });
   await createMessages(server, { thread, messageCount: 45 });
   const { page } = await openPhone(tenant);
   await openThread(page, 'Laura Bennett');
@@ -81,7 +66,7 @@ test('scrolling back loads earlier messages', async ({ server, openPhone }) => {
 });
 
 test('a person blocked from a thread is unblocked in Settings', async ({ server, openPhone }) => {
-  const { tenant } = await createConversation(server);
+  const { tenant } = await createConversation(server, { messageAgeMs: HOUR_MS });
   const { page } = await openPhone(tenant);
   await openThread(page, 'Laura Bennett');
 

@@ -2,12 +2,11 @@ import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { createFakeCallService } from '../../../dev/fakes/fakeCallService.js';
 import { renderCallScreen, VIEWING_ID } from '../../../tests/support/renderCallScreen.js';
+import { getButton, pressButton } from '../../../tests/support/screenSteps.js';
 import { LiveViewingScreen } from './LiveViewingScreen.js';
 
 const HOST = { userId: 'host', isHost: true, linkStatus: 'connected', videoStream: {} };
 
-const getButton = (name) => screen.getByRole('button', { name });
-const pressButton = (name) => fireEventAsync.press(getButton(name));
 const advanceTime = (durationMs) => act(async () => jest.advanceTimersByTime(durationMs));
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,12 +1,11 @@
 import { expect, test } from '@jest/globals';
-import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeCallService } from '../../../dev/fakes/fakeCallService.js';
 import { AppError } from '../../../functions/domain/errors.js';
 import { renderCallScreen } from '../../../tests/support/renderCallScreen.js';
+import { getButton, pressButton } from '../../../tests/support/screenSteps.js';
 import { LobbyScreen } from './LobbyScreen.js';
 
-const getButton = (name) => screen.getByRole('button', { name });
-const pressButton = (name) => fireEventAsync.press(getButton(name));
 const renderLobby = (options) => renderCallScreen(LobbyScreen, options);
 const getSchedule = (startsInMin) => ({ status: 'scheduled', startsInMin });
 const createDeniedCall = () =>

@@ -1,14 +1,13 @@
 import { describe, expect, jest, test } from '@jest/globals';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AppError } from '../../../functions/domain/errors.js';
 import { buildPropertyRecord, buildStoredPhotos } from '../../../tests/fixtures/propertyDrafts.js';
 import { createFakePropertyServices } from '../../../tests/fixtures/propertyServices.js';
 import { renderScreen } from '../../../tests/support/renderScreen.js';
+import { findAndPressButton } from '../../../tests/support/screenSteps.js';
 import { PropertyDetailScreen } from './PropertyDetailScreen.js';
 
 const TENANT = { userId: 'tenant-1', role: 'tenant' };
-const pressButton = async (name) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }));
 
 async function renderDetail({ user, status = 'active', propertyActions, ...options } = {}) {
   const media = buildStoredPhotos(['a', 'b']);
@@ -24,7 +23,7 @@ describe('for the owner', () => {
   test('schedules a viewing of an active property', async () => {
     const { navigation } = await renderDetail();
 
-    await pressButton('Schedule viewing');
+    await findAndPressButton('Schedule viewing');
 
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'ScheduleViewing',
@@ -36,7 +35,7 @@ describe('for the owner', () => {
     const setStatus = jest.fn(async () => {});
     await renderDetail({ status: 'archived', propertyActions: { setStatus } });
 
-    await pressButton('Relist');
+    await findAndPressButton('Relist');
 
     expect(setStatus).toHaveBeenCalledWith('home', 'active');
     expect(screen.queryByRole('button', { name: 'Schedule viewing' })).toBeNull();
@@ -46,8 +45,8 @@ describe('for the owner', () => {
     const viewings = [{ id: 'viewing-1', propertyId: 'home', status: 'scheduled', startsAt: 0 }];
     await renderDetail({ viewings });
 
-    await pressButton('More actions');
-    await pressButton(/Delete/);
+    await findAndPressButton('More actions');
+    await findAndPressButton(/Delete/);
 
     expect(await screen.findByText(/We’ll cancel 1 upcoming viewing/)).toBeOnTheScreen();
   });
@@ -55,10 +54,10 @@ describe('for the owner', () => {
   test('stays and names the cause when a deletion fails', async () => {
     const deleteProperty = () => Promise.reject(new AppError('network', 'Offline'));
     const { navigation } = await renderDetail({ propertyActions: { deleteProperty } });
-    await pressButton('More actions');
-    await pressButton(/Delete/);
+    await findAndPressButton('More actions');
+    await findAndPressButton(/Delete/);
 
-    await pressButton('Delete property');
+    await findAndPressButton('Delete property');
 
     expect(await screen.findByText(/We couldn’t reach Porchlight/)).toBeOnTheScreen();
     expect(navigation.getCurrentRoute().name).toBe('ScreenUnderTest');
@@ -75,7 +74,7 @@ describe('for a tenant', () => {
   test('opens the thread with the landlord', async () => {
     const { navigation } = await renderDetail({ user: TENANT });
 
-    await pressButton('Message landlord');
+    await findAndPressButton('Message landlord');
 
     expect(navigation.getCurrentRoute().params).toEqual({
       propertyId: 'home',

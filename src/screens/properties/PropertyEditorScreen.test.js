@@ -8,6 +8,7 @@ import {
 } from '../../../tests/fixtures/propertyDrafts.js';
 import { createFakePropertyServices } from '../../../tests/fixtures/propertyServices.js';
 import { renderScreen } from '../../../tests/support/renderScreen.js';
+import { findAndPressButton } from '../../../tests/support/screenSteps.js';
 import { PropertyEditorScreen } from './PropertyEditorScreen.js';
 
 // The library's own mock ignores `ScrollViewComponent`, which provides the photo list's context.
@@ -19,8 +20,6 @@ jest.mock('react-native-keyboard-controller', () => ({
   }) => <ScrollViewComponent {...props} />,
 }));
 
-const pressButton = async (name) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }));
 const typeText = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
 
 async function renderEditor({ params, adapters, ...options } = {}) {
@@ -54,7 +53,7 @@ describe('a new property', () => {
     const { committedPlans, waitForDetail } = await renderEditor({ adapters });
     await fillDetails();
 
-    await pressButton('Save as draft');
+    await findAndPressButton('Save as draft');
 
     await waitForDetail();
     expect(committedPlans).toMatchObject([
@@ -65,7 +64,7 @@ describe('a new property', () => {
   test('does not close a screen that is on top when its save commits', async () => {
     const { services, navigation } = await renderEditor({ isOnline: false });
     await fillDetails();
-    await pressButton('Save as draft');
+    await findAndPressButton('Save as draft');
     await act(async () => navigation.navigate('Lobby'));
 
     await act(async () => services.network.setState({ isOnline: true }));
@@ -78,7 +77,7 @@ describe('a new property', () => {
     const { committedPlans } = await renderEditor();
     await fillDetails();
 
-    await pressButton('Save as active');
+    await findAndPressButton('Save as active');
 
     expect(screen.getByText('Add at least one photo')).toBeOnTheScreen();
     expect(committedPlans).toEqual([]);
@@ -89,7 +88,7 @@ describe('a new property', () => {
     await fillDetails();
     await typeText('Rent', '-5');
 
-    await pressButton('Save as draft');
+    await findAndPressButton('Save as draft');
 
     expect(screen.getByText('The rent can’t be negative')).toBeOnTheScreen();
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Mews house');
@@ -98,10 +97,10 @@ describe('a new property', () => {
   test('is discarded only after a confirmation', async () => {
     const { services } = await renderEditor();
     await fillDetails();
-    await pressButton('Discard property');
+    await findAndPressButton('Discard property');
     expect(services.propertyDrafts.unsent.getState().count).toBe(1);
 
-    await pressButton('Discard');
+    await findAndPressButton('Discard');
 
     expect(services.propertyDrafts.getState().drafts).toEqual({});
   });
@@ -112,10 +111,10 @@ describe('an upload', () => {
     const pickedFiles = [buildLocalItem('new').localFile];
     await renderEditor({ pickedFiles, mediaStore: { put, remove: async () => {} } });
     await fillDetails();
-    await pressButton('Add photos');
-    await pressButton(/Choose from library/);
+    await findAndPressButton('Add photos');
+    await findAndPressButton(/Choose from library/);
     await screen.findByText('Ready to upload');
-    await pressButton('Save as active');
+    await findAndPressButton('Save as active');
   }
 
   test('stops its bar at 100%, and offers Retry after a server error', async () => {
@@ -143,10 +142,10 @@ describe('an upload', () => {
 describe('an active property', () => {
   test('gets a new cover through Make cover', async () => {
     const { committedPlans, waitForDetail } = await renderStoredProperty(['a', 'b', 'c']);
-    await pressButton('Options for photo 3');
-    await pressButton(/Make cover/);
+    await findAndPressButton('Options for photo 3');
+    await findAndPressButton(/Make cover/);
 
-    await pressButton('Save changes');
+    await findAndPressButton('Save changes');
 
     await waitForDetail();
     expect(committedPlans[0].mediaRecords.map((record) => record.id)).toEqual(['c', 'a', 'b']);
@@ -154,21 +153,21 @@ describe('an active property', () => {
 
   test('gets a removed photo back through Undo', async () => {
     await renderStoredProperty(['a', 'b']);
-    await pressButton('Options for photo 1');
-    await pressButton(/Remove photo/);
+    await findAndPressButton('Options for photo 1');
+    await findAndPressButton(/Remove photo/);
     expect(screen.getByText('1 of 20')).toBeOnTheScreen();
 
-    await pressButton('Undo');
+    await findAndPressButton('Undo');
 
     expect(screen.getByText('2 of 20')).toBeOnTheScreen();
   });
 
   test('cannot be saved without its last photo', async () => {
     const { committedPlans } = await renderStoredProperty(['a']);
-    await pressButton('Options for photo 1');
-    await pressButton(/Remove photo/);
+    await findAndPressButton('Options for photo 1');
+    await findAndPressButton(/Remove photo/);
 
-    await pressButton('Save changes');
+    await findAndPressButton('Save changes');
 
     expect(screen.getByText('Add at least one photo')).toBeOnTheScreen();
     expect(committedPlans).toEqual([]);

@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../../functions/domain/errors.js';
@@ -8,6 +8,7 @@ import { DELETED_PERSON_SUMMARY } from '../../../functions/domain/users.js';
 import { buildReport, PROPERTY_SUMMARY } from '../../../tests/fixtures/reportContent.js';
 import { createFakeLiveQuery } from '../../../tests/support/fakeServices.js';
 import { renderScreen } from '../../../tests/support/renderScreen.js';
+import { pressButton } from '../../../tests/support/screenSteps.js';
 import { createReportFileService } from '../../services/reports/reportFiles.js';
 import { ReportScreen } from './ReportScreen.js';
 
@@ -65,10 +66,6 @@ async function renderReport({
   const updateReport = (fields) =>
     act(async () => reportsQuery.setState({ data: [buildReport(fields)] }));
   return { navigation, adapters, retryReport, updateReport };
-}
-
-function pressButton(name) {
-  return fireEventAsync.press(screen.getByRole('button', { name }));
 }
 
 test('replaces the progress with the PDF when the report becomes ready', async () => {

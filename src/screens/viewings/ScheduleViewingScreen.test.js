@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { AppError } from '../../../functions/domain/errors.js';
 import { createFakeLiveQuery } from '../../../tests/support/fakeServices.js';
 import { renderScreen } from '../../../tests/support/renderScreen.js';
+import { pressButton } from '../../../tests/support/screenSteps.js';
 import { createViewingAdapters } from '../../adapters/viewings/index.js';
 import { ScheduleViewingScreen } from './ScheduleViewingScreen.js';
 
@@ -39,7 +40,6 @@ async function renderForm({ properties = [PROPERTY], adapters } = {}) {
   return { scheduleViewing, navigation };
 }
 
-const pressButton = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
 const enterInvitees = (text) =>
   fireEventAsync.changeText(screen.getByLabelText('Invite tenants'), text);
 

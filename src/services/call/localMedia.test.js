@@ -1,3 +1,4 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { expect, test } from '@jest/globals';
 import { createStore } from 'zustand/vanilla';
 import { createFakeWebRtc } from '../../../dev/fakes/fakeWebRtc.js';
@@ -6,8 +7,6 @@ import { createLocalMedia } from './localMedia.js';
 
 const HOST = { viewingId: 'viewing-1', isHost: true };
 const TENANT = { viewingId: 'viewing-1', isHost: false };
-
-const flushPromises = () => new Promise(setImmediate);
 
 async function setUpMedia(viewing, deviceOverrides, adapterOverrides) {
   const { adapters, device } = createFakeWebRtc();

@@ -1,9 +1,9 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { afterEach, expect, test } from '@jest/globals';
 import { createFakeWebRtc } from '../../../dev/fakes/fakeWebRtc.js';
 import { createMesh } from './mesh.js';
 
 const RELAY = { urls: ['turn:relay.example.com'] };
-const flushPromises = () => new Promise(setImmediate);
 const createMember = (userId, fields) => ({ userId, sessionId: `${userId}-1`, ...fields });
 let mesh;
 
