@@ -15,10 +15,10 @@ import { launchApp } from './launchApp.js';
 export async function startNodeDevice({ addresses, login, adapters, initialLink }) {
   const directory = await mkdtemp(path.join(tmpdir(), 'porchlight-device-'));
   const storageEntries = new Map();
-  const launch = (launchState) =>
+  const launchWithState = (launchState) =>
     launchApp({ addresses, adapters, directory, storageEntries, launchState });
 
-  let app = await launch({ isOnline: true, initialLink });
+  let app = await launchWithState({ isOnline: true, initialLink });
   let isClosed = false;
   if (login) await app.services.authentication.signIn(login);
 
@@ -47,7 +47,7 @@ export async function startNodeDevice({ addresses, login, adapters, initialLink 
     async restart({ isOnline = app.controls.isOnline() } = {}) {
       const authUser = app.firebase.auth.currentUser;
       await app.kill();
-      app = await launch({ isOnline, authUser });
+      app = await launchWithState({ isOnline, authUser });
     },
 
     async close() {

@@ -11,7 +11,7 @@ beforeEach(async () => {
 });
 
 const callAsHost = (name, input) => testbed.call(testbed.host, name, input);
-const respond = (invite, status, user = testbed.tenant) =>
+const respondToInvite = (invite, status, user = testbed.tenant) =>
   testbed.call(user, 'respondToInvite', { inviteId: invite.id, status });
 
 async function addInvite({ status = 'sent', viewingStatus = 'scheduled' } = {}) {
@@ -28,8 +28,8 @@ describe('respondToInvite', () => {
     const { host, tenant } = testbed;
     const invite = await addInvite();
 
-    await respond(invite, 'accepted');
-    await respond(invite, 'accepted');
+    await respondToInvite(invite, 'accepted');
+    await respondToInvite(invite, 'accepted');
 
     const viewing = await testbed.getViewing(invite.viewingId);
     expect(viewing.participantIds).toEqual([host.userId, tenant.userId]);
@@ -39,7 +39,7 @@ describe('respondToInvite', () => {
   test('declining after accepting closes the viewing and the gallery', async () => {
     const invite = await addInvite({ status: 'accepted' });
 
-    await respond(invite, 'declined');
+    await respondToInvite(invite, 'declined');
 
     const viewing = await testbed.getViewing(invite.viewingId);
     expect(viewing.participantIds).toEqual([testbed.host.userId]);
@@ -48,10 +48,10 @@ describe('respondToInvite', () => {
 
   test('keeps the gallery open while another viewing of the property is accepted', async () => {
     const [firstInvite, secondInvite] = [await addInvite(), await addInvite()];
-    await respond(firstInvite, 'accepted');
-    await respond(secondInvite, 'accepted');
+    await respondToInvite(firstInvite, 'accepted');
+    await respondToInvite(secondInvite, 'accepted');
 
-    await respond(firstInvite, 'declined');
+    await respondToInvite(firstInvite, 'declined');
 
     expect(await testbed.listCollection('propertyAccess')).toMatchObject([
       { viewingIds: [secondInvite.viewingId] },
@@ -62,7 +62,7 @@ describe('respondToInvite', () => {
     const invite = await addInvite({ status: 'declined', viewingStatus: 'live' });
     testbed.context.setNow(ENDS_AT + 1);
 
-    await respond(invite, 'accepted');
+    await respondToInvite(invite, 'accepted');
 
     expect(await testbed.getInvite(invite.id)).toMatchObject({ status: 'accepted' });
   });
@@ -70,7 +70,9 @@ describe('respondToInvite', () => {
   test('refuses an unverified account with the invited address', async () => {
     const unverifiedTenant = { ...testbed.tenant, isEmailVerified: false };
 
-    await expect(respond(await addInvite(), 'accepted', unverifiedTenant)).rejects.toMatchObject({
+    await expect(
+      respondToInvite(await addInvite(), 'accepted', unverifiedTenant),
+    ).rejects.toMatchObject({
       code: 'email-unverified',
     });
   });
@@ -80,7 +82,9 @@ describe('respondToInvite', () => {
     [{ viewingStatus: 'cancelled' }, 'viewing-cancelled'],
     [{ viewingStatus: 'ended' }, 'invite-expired'],
   ])('refuses an invite with %j', async (options, code) => {
-    await expect(respond(await addInvite(options), 'accepted')).rejects.toMatchObject({ code });
+    await expect(respondToInvite(await addInvite(options), 'accepted')).rejects.toMatchObject({
+      code,
+    });
   });
 });
 

@@ -13,7 +13,7 @@ import {
 } from '../fixtures/notifications.js';
 
 describe('an unread message', () => {
-  async function createConversation() {
+  async function setUpUnreadThread() {
     const users = await createUsers();
     const { context, landlord, tenant } = users;
     const { id: threadId } = await createThread(context, {
@@ -35,7 +35,7 @@ describe('an unread message', () => {
   }
 
   test('is e-mailed after five minutes', async () => {
-    const { landlord, sendMessage, waitForDelay } = await createConversation();
+    const { landlord, sendMessage, waitForDelay } = await setUpUnreadThread();
 
     await sendMessage();
     await waitForDelay();
@@ -45,7 +45,7 @@ describe('an unread message', () => {
   });
 
   test('is not e-mailed sooner', async () => {
-    const { context, landlord, sendMessage } = await createConversation();
+    const { context, landlord, sendMessage } = await setUpUnreadThread();
 
     await sendMessage();
     await runSweepAfter(context, UNREAD_MESSAGE_DELAY_MS - 1);
@@ -54,7 +54,7 @@ describe('an unread message', () => {
   });
 
   test('is not e-mailed once it has been read', async () => {
-    const { context, landlord, sendMessage, readThread, waitForDelay } = await createConversation();
+    const { context, landlord, sendMessage, readThread, waitForDelay } = await setUpUnreadThread();
     await sendMessage();
     await runSweepAfter(context, MINUTE_MS);
 
@@ -65,7 +65,7 @@ describe('an unread message', () => {
   });
 
   test('causes no second e-mail while the thread stays unread', async () => {
-    const { landlord, sendMessage, waitForDelay } = await createConversation();
+    const { landlord, sendMessage, waitForDelay } = await setUpUnreadThread();
     await sendMessage();
     await waitForDelay();
 
@@ -76,7 +76,7 @@ describe('an unread message', () => {
   });
 
   test('is e-mailed again after the thread was read', async () => {
-    const { landlord, sendMessage, readThread, waitForDelay } = await createConversation();
+    const { landlord, sendMessage, readThread, waitForDelay } = await setUpUnreadThread();
     await sendMessage();
     await waitForDelay();
     await readThread();
@@ -88,7 +88,7 @@ describe('an unread message', () => {
   });
 
   test('is not e-mailed when the recipient turns it off during the delay', async () => {
-    const { context, landlord, sendMessage, waitForDelay } = await createConversation();
+    const { context, landlord, sendMessage, waitForDelay } = await setUpUnreadThread();
     await sendMessage();
 
     await disableSetting(context, landlord, 'unreadMessages');
@@ -98,7 +98,7 @@ describe('an unread message', () => {
   });
 
   test('is not e-mailed when the recipient has blocked the sender', async () => {
-    const { context, landlord, tenant, sendMessage, waitForDelay } = await createConversation();
+    const { context, landlord, tenant, sendMessage, waitForDelay } = await setUpUnreadThread();
     await sendMessage();
 
     await context.firestore.doc(`users/${landlord.userId}/blocks/${tenant.userId}`).set({});

@@ -19,13 +19,15 @@ beforeEach(async () => {
 });
 
 const callAsHost = (name, input) => testbed.call(testbed.host, name, input);
-const schedule = (overrides) =>
+const scheduleViewing = (overrides) =>
   callAsHost('scheduleViewing', testbed.createScheduleInput(overrides));
 const createEmails = (count) => Array.from({ length: count }, () => createUniqueEmail());
 
 describe('scheduleViewing', () => {
   test('creates a scheduled viewing with one invite for each normalised address', async () => {
-    const { viewingId } = await schedule({ emails: [' Ana@Example.test', 'ana@example.test'] });
+    const { viewingId } = await scheduleViewing({
+      emails: [' Ana@Example.test', 'ana@example.test'],
+    });
 
     expect(await testbed.getViewing(viewingId)).toMatchObject({
       status: 'scheduled',
@@ -54,15 +56,15 @@ describe('scheduleViewing', () => {
     ['time', { startsAt: STARTS_AT + HOUR_MS }],
     ['invitee', { emails: ['ben@example.test'] }],
   ])('refuses a repeated ID with another %s', async (_, changes) => {
-    const { viewingId } = await schedule();
+    const { viewingId } = await scheduleViewing();
 
-    await expect(schedule({ viewingId, ...changes })).rejects.toMatchObject({
+    await expect(scheduleViewing({ viewingId, ...changes })).rejects.toMatchObject({
       code: 'viewing-exists',
     });
   });
 
   test.each([15, 90])('accepts %i minutes and 10 invitees', async (durationMin) => {
-    const { viewingId } = await schedule({ durationMin, emails: createEmails(10) });
+    const { viewingId } = await scheduleViewing({ durationMin, emails: createEmails(10) });
 
     expect(await testbed.getViewing(viewingId)).toMatchObject({ durationMin, inviteCount: 10 });
   });
@@ -77,17 +79,17 @@ describe('scheduleViewing', () => {
     ['a start that is now', { startsAt: NOW }, 'start-in-past'],
     ['a start over a year ahead', { startsAt: NOW + 366 * DAY_MS }, 'start-too-distant'],
   ])('refuses %s', async (_, overrides, code) => {
-    await expect(schedule(overrides)).rejects.toMatchObject({ code });
+    await expect(scheduleViewing(overrides)).rejects.toMatchObject({ code });
   });
 
   test.each(['draft', 'archived'])('refuses a property that is %s', async (status) => {
     await testbed.context.firestore.doc(`properties/${testbed.property.id}`).update({ status });
 
-    await expect(schedule()).rejects.toMatchObject({ code: 'property-inactive' });
+    await expect(scheduleViewing()).rejects.toMatchObject({ code: 'property-inactive' });
   });
 
   test('refuses the host’s own address', async () => {
-    await expect(schedule({ emails: [testbed.host.email] })).rejects.toMatchObject({
+    await expect(scheduleViewing({ emails: [testbed.host.email] })).rejects.toMatchObject({
       code: 'self-invite',
     });
   });
@@ -95,7 +97,7 @@ describe('scheduleViewing', () => {
   test('refuses invitations beyond the daily quota', async () => {
     await consumeMailQuota(testbed.context, testbed.host.userId, DAILY_MAIL_QUOTA - 1);
 
-    await expect(schedule({ emails: createEmails(2) })).rejects.toMatchObject({
+    await expect(scheduleViewing({ emails: createEmails(2) })).rejects.toMatchObject({
       code: 'invite-quota-exceeded',
       details: { resetsAt: NOW + DAY_MS },
     });

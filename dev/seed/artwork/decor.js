@@ -147,7 +147,7 @@ export function drawCushion(color, { width = 42, height = 40, angle = 0 } = {}) 
 
 export function drawRug(style, { x, z }) {
   const [baseColor, patternColor] = style.rugColors;
-  const inset = (margin) => ({
+  const getInsetPlane = (margin) => ({
     x: [x[0] + margin, x[1] - margin],
     y: 0,
     z: [z[0] + margin, z[1] - margin],
@@ -155,9 +155,9 @@ export function drawRug(style, { x, z }) {
   const [columnStep, rowStep] = [(x[1] - x[0] - 40) / 7, (z[1] - z[0] - 40) / 4];
   return [
     drawPlane({ x: [x[0] - 1, x[1] + 2], y: -1.5, z }, shadeColor(baseColor, -0.4), { radius: 3 }),
-    drawPlane(inset(0), [shadeColor(baseColor, -0.08), baseColor], { radius: 3 }),
-    drawPlane(inset(9), 'none', { stroke: patternColor, 'stroke-width': 7 }),
-    drawPlane(inset(16), 'none', { stroke: patternColor, 'stroke-width': 2 }),
+    drawPlane(getInsetPlane(0), [shadeColor(baseColor, -0.08), baseColor], { radius: 3 }),
+    drawPlane(getInsetPlane(9), 'none', { stroke: patternColor, 'stroke-width': 7 }),
+    drawPlane(getInsetPlane(16), 'none', { stroke: patternColor, 'stroke-width': 2 }),
     drawRepeated(28, (index) => {
       const left = x[0] + 20 + (index % 7) * columnStep;
       const back = z[0] + 20 + Math.floor(index / 7) * rowStep;

@@ -38,7 +38,7 @@ export function drawFacadeWindow(bounds, options = {}) {
   } = options;
   const [x, y, width, height] = bounds;
   const [columnCount, rowCount] = grid;
-  const curtain = (edge, direction) =>
+  const getCurtainPath = (edge, direction) =>
     `M${edge} ${y}h${direction * width * 0.3}q0 ${height * 0.5} ${-direction * width * 0.2} ${height * 0.7}V${y + height}H${edge}Z`;
   return [
     isLit &&
@@ -56,7 +56,7 @@ export function drawFacadeWindow(bounds, options = {}) {
         ),
       ]),
     drawRect(bounds, isLit ? ['#ffe7ab', '#f5b65a'] : ['#a9cfe8', '#587c9c', '#33495f']),
-    drawPath(curtain(x, 1) + curtain(x + width, -1), '#fffaf0', { opacity: 0.42 }),
+    drawPath(getCurtainPath(x, 1) + getCurtainPath(x + width, -1), '#fffaf0', { opacity: 0.42 }),
     drawPath(
       `M${x} ${y + height * 0.8}L${x + width * 0.7} ${y}h${width * 0.3}L${x + width * 0.1} ${y + height}H${x}Z`,
       '#ffffff',

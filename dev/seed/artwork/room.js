@@ -132,7 +132,10 @@ export function drawWindow(style, opening) {
   const { x, y } = opening;
   const [width, height] = [x[1] - x[0], y[1] - y[0]];
   const bounds = [x[0], -y[1], width, height];
-  const frame = (strokeWidth) => ({ stroke: style.frameColor, 'stroke-width': strokeWidth });
+  const getFrameStroke = (strokeWidth) => ({
+    stroke: style.frameColor,
+    'stroke-width': strokeWidth,
+  });
   return [
     drawOnBackWall(
       drawEllipse(
@@ -149,7 +152,7 @@ export function drawWindow(style, opening) {
         ),
       ),
       drawRect([x[0] - 2, -y[1] - 2, width + 6, height + 5], 'none', {
-        ...frame(6),
+        ...getFrameStroke(6),
         stroke: '#1d1420',
         opacity: 0.16,
       }),
@@ -162,10 +165,10 @@ export function drawWindow(style, opening) {
             pane.y[1] - pane.y[0] + 2.6,
           ],
           'none',
-          frame(2.2),
+          getFrameStroke(2.2),
         ),
       ),
-      drawRect(bounds, 'none', frame(6)),
+      drawRect(bounds, 'none', getFrameStroke(6)),
     ),
     y[0] > 20 &&
       drawBox({ x: [x[0] - 7, x[1] + 7], y: [y[0] - 6, y[0] - 2], z: [0, 9] }, TRIM_COLOR),
@@ -195,16 +198,19 @@ export function drawCurtains(style, { x, y }) {
 /** A tall window in the left wall. */
 export function drawSideWindow(style) {
   const opening = { x: -240, y: [70, 232], z: [45, 165] };
-  const frame = (strokeWidth) => ({ stroke: style.frameColor, 'stroke-width': strokeWidth });
+  const getFrameStroke = (strokeWidth) => ({
+    stroke: style.frameColor,
+    'stroke-width': strokeWidth,
+  });
   return [
     drawPlane(
       opening,
       ['#b9def6', '#eef7fb', '#fffaea', style.view === 'city' ? '#c5d5e4' : '#b6d69b'],
-      frame(16),
+      getFrameStroke(16),
     ),
     splitRange(opening.z, 2, 0).map((z) =>
       splitRange(opening.y, Math.max(1, Math.round(162 / style.paneSize[1])), 0).map((y) =>
-        drawPlane({ x: -240, y, z }, 'none', frame(6)),
+        drawPlane({ x: -240, y, z }, 'none', getFrameStroke(6)),
       ),
     ),
   ];

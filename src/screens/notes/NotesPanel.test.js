@@ -62,7 +62,7 @@ async function renderPanel({ userId = 'tenant', ...options } = {}) {
   return services;
 }
 
-const press = (role, name) => userEvent.press(screen.getByRole(role, { name }));
+const pressElement = (role, name) => userEvent.press(screen.getByRole(role, { name }));
 const typeComment = (text) => userEvent.paste(screen.getByLabelText('Your comment'), text);
 
 describe('the panel', () => {
@@ -70,8 +70,8 @@ describe('the panel', () => {
     await renderPanel();
     await typeComment('Room for a table');
 
-    await press('tab', 'Captures');
-    await press('tab', 'Comments');
+    await pressElement('tab', 'Captures');
+    await pressElement('tab', 'Comments');
 
     expect(screen.getByLabelText('Your comment')).toHaveDisplayValue('Room for a table');
   });
@@ -81,7 +81,7 @@ describe('the panel', () => {
     comments.postComment.mockRejectedValue(new Error('Disk full'));
     await typeComment('Room for a table');
 
-    await press('button', 'Post comment');
+    await pressElement('button', 'Post comment');
 
     expect(await screen.findByDisplayValue('Room for a table')).toBeOnTheScreen();
   });
@@ -104,24 +104,24 @@ describe('the panel', () => {
   ])('saves %s as %i and keeps the note', async (name, rating) => {
     const { responses } = await renderPanel({ feedback: { id: 'a', rating: 3, note: 'Cosy' } });
 
-    await press('radio', name);
+    await pressElement('radio', name);
 
     expect(responses.saveFeedback).toHaveBeenCalledWith(VIEWING, { id: 'a', rating, note: 'Cosy' });
   });
 
   test('clears the draft of a rating note once it is saved', async () => {
     const { composerDrafts } = await renderPanel({ feedback: { id: 'a', rating: 3, note: null } });
-    await press('button', 'Add a note');
+    await pressElement('button', 'Add a note');
     await userEvent.paste(screen.getByLabelText('Note'), 'Cosy');
 
-    await press('button', 'Save note');
+    await pressElement('button', 'Save note');
 
     await waitFor(() => expect(composerDrafts.getState().drafts).toEqual({}));
   });
 
   test('saves an answer as it is typed', async () => {
     const { responses } = await renderPanel();
-    await press('tab', 'Questions');
+    await pressElement('tab', 'Questions');
 
     await userEvent.type(screen.getByLabelText('Anything to change?'), 'A tap', { skipBlur: true });
 
@@ -209,8 +209,8 @@ describe('after the end', () => {
     await addRefusedComment(services, 'host');
     const { navigation } = await renderUnsentNotes(services, 'host');
 
-    await press('button', 'Send as message');
-    await press('button', 'Joel');
+    await pressElement('button', 'Send as message');
+    await pressElement('button', 'Joel');
 
     await waitFor(() =>
       expect(navigation.getCurrentRoute()).toMatchObject({

@@ -21,7 +21,7 @@ function pressButton(name) {
 }
 
 describe('a notification switch', () => {
-  test('moves before the server has answered', async () => {
+  test('moves before the server has responded', async () => {
     await renderSettings({ account: { setNotificationSetting: () => new Promise(() => {}) } });
 
     await userEvent.press(screen.getByRole('switch', { name: /Report ready/ }));

@@ -14,7 +14,7 @@ export function createConsoleErrorLog() {
     allowedPatterns.some((pattern) => pattern.test(error));
 
   return {
-    watchPage(page) {
+    subscribeToPage(page) {
       page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
       page.on('console', (message) => {
         if (message.type() === 'error') errors.push(`${message.text()} ${message.location().url}`);

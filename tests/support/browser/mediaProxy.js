@@ -23,7 +23,7 @@ function redirectCandidates() {
 export function createMediaProxy() {
   /** For each port of the browser, a promise of the socket that represents it to its peers. */
   const sockets = new Map();
-  let deadPorts = new Set();
+  let blockedPorts = new Set();
   let isCut = false;
 
   async function openSocket(browserPort) {
@@ -31,7 +31,7 @@ export function createMediaProxy() {
     socket.on('message', async (packet, sender) => {
       if (sender.address !== LOOPBACK_ADDRESS) return;
       const senderSocket = await getSocket(sender.port);
-      if (isCut || deadPorts.has(sender.port) || deadPorts.has(browserPort)) return;
+      if (isCut || blockedPorts.has(sender.port) || blockedPorts.has(browserPort)) return;
       senderSocket.send(packet, browserPort, LOOPBACK_ADDRESS);
     });
     await once(socket.bind(0, LOOPBACK_ADDRESS), 'listening');
@@ -56,9 +56,9 @@ export function createMediaProxy() {
       isCut = value;
     },
 
-    /** Ends every current path for good, as a change of address does. New paths work. */
+    /** Permanently blocks every current port, as a change of address does. New ports work. */
     dropRoutes() {
-      deadPorts = new Set(sockets.keys());
+      blockedPorts = new Set(sockets.keys());
     },
   };
 }

@@ -29,7 +29,7 @@ export const test = baseTest.extend({
       const phone = await openPhone(browser, user, {
         ...options,
         async preparePage(page) {
-          consoleErrors.watchPage(page);
+          consoleErrors.subscribeToPage(page);
           await options.preparePage?.(page);
         },
       });
