@@ -73,9 +73,11 @@ test('a waiting tenant sees and hears the host from Start until End', async ({
 
   await host.page.getByRole('button', { name: 'End', exact: true }).click();
   await host.page.getByRole('button', { name: 'End viewing' }).click();
-  for (const { page } of [host, tenant]) {
-    await expect(page.getByRole('heading', { name: /report/i }).first()).toBeVisible();
-    await expect.poll(() => countOpenDevices(page)).toBe(0);
+  for (const [role, { page }] of Object.entries({ host, tenant })) {
+    await test.step(`the ${role} sees the report, with no device left open`, async () => {
+      await expect(page.getByRole('heading', { name: /report/i }).first()).toBeVisible();
+      await expect.poll(() => countOpenDevices(page)).toBe(0);
+    });
   }
 });
 
@@ -116,11 +118,13 @@ test('three tenants see only the host and hear everyone', async ({ server, openP
 
   await waitForVideo(host.page, 'Anya’s camera');
   await expect.poll(() => countAudibleParticipants(host.page)).toBe(3);
-  for (const { page } of tenants) {
-    await waitForVideo(page, HOST_VIDEO);
-    await expect.poll(() => countAudibleParticipants(page)).toBe(3);
-    const streams = await listStatistics(page, 'inbound-rtp');
-    expect(streams.filter((stream) => stream.kind === 'video')).toHaveLength(1);
+  for (const { page, user } of tenants) {
+    await test.step(`${user.displayName} receives one video and three voices`, async () => {
+      await waitForVideo(page, HOST_VIDEO);
+      await expect.poll(() => countAudibleParticipants(page)).toBe(3);
+      const streams = await listStatistics(page, 'inbound-rtp');
+      expect(streams.filter((stream) => stream.kind === 'video')).toHaveLength(1);
+    });
   }
 });
 

@@ -37,12 +37,15 @@ test(
 
     await postComment(tenant.page, COMMENT_TEXT, { category: 'Noise', sentiment: 'Concern' });
 
-    for (const list of [
-      host.page.getByLabel('Latest comments'),
-      tenant.page.getByLabel('Comments', { exact: true }),
-    ]) {
-      await expect(list.getByText(COMMENT_TEXT)).toBeVisible();
-      await expect(list.getByRole('img', { name: 'Concern: Noise' })).toHaveText(/Noise/);
+    const commentLists = {
+      host: host.page.getByLabel('Latest comments'),
+      tenant: tenant.page.getByLabel('Comments', { exact: true }),
+    };
+    for (const [role, list] of Object.entries(commentLists)) {
+      await test.step(`the ${role} sees the concern`, async () => {
+        await expect(list.getByText(COMMENT_TEXT)).toBeVisible();
+        await expect(list.getByRole('img', { name: 'Concern: Noise' })).toHaveText(/Noise/);
+      });
     }
   },
 );
