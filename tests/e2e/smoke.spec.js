@@ -3,10 +3,11 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { readPdf } from '../fixtures/pdf.js';
 import { createPhotoFiles } from '../fixtures/propertyEditor.js';
 import { createEditorPage } from '../fixtures/propertyEditorPage.js';
+import { getButton } from '../support/browser/buttons.js';
 import { getJoinButton, paintCamera, waitForVideo } from '../support/browser/calls.js';
 import { openPanel, postComment } from '../support/browser/noteSteps.js';
 import { expect, test } from '../support/browser/test.js';
-import { getButton, pickStartTime } from '../support/browser/viewingSteps.js';
+import { pickStartTime } from '../support/browser/viewingSteps.js';
 import { waitForMail } from '../support/mail.js';
 import { createTestUser } from '../support/users.js';
 

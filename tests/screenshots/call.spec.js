@@ -4,6 +4,7 @@ import { createCallSession } from '../../functions/src/call/sessions.js';
 import { createCallViewing } from '../fixtures/call.js';
 import { createComment } from '../fixtures/notes.js';
 import { createActiveProperty } from '../fixtures/properties.js';
+import { pressButton } from '../support/browser/buttons.js';
 import {
   failDevices,
   getJoinButton,
@@ -39,19 +40,15 @@ function getSchedule(leadMs) {
   return { status: 'scheduled', startsAt: Date.now() + leadMs };
 }
 
-function pressButton({ page }, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 test('lobby of a tenant', async ({ server, openPhone, allowFailedRequests }) => {
   allowFailedRequests(/getVideoToken/);
   const { host, tenants, viewing } = await createMewsViewing(server, getSchedule(5 * MINUTE_MS));
   const tenant = await openPhone(tenants[0], WITHOUT_CAMERA);
   await openLobby(tenant);
   await captureWithText(tenant.page, 'Microphone on', 'call-lobby-tenant');
-  await pressButton(tenant, 'Turn camera on');
+  await pressButton(tenant.page, 'Turn camera on');
   await captureWithText(tenant.page, 'Only you can see this', 'call-lobby-tenant-camera');
-  await pressButton(tenant, 'Mute');
+  await pressButton(tenant.page, 'Mute');
   await tenant.setOnline(false);
   await captureWithText(tenant.page, 'Live video needs a connection.', 'call-lobby-offline');
   await tenant.setOnline(true);
@@ -82,7 +79,7 @@ test('denied permissions', async ({ server, openPhone }) => {
   await captureWithText(tenant.page, 'Allow your microphone', 'call-lobby-tenant-denied');
   await getJoinButton(tenant.page).click();
   await captureWithText(tenant.page, 'has stepped away', 'call-live-host-absent-longest');
-  await pressButton(tenant, 'Unmute');
+  await pressButton(tenant.page, 'Unmute');
   await captureWithText(tenant.page, 'Allow your microphone', 'call-live-permission');
 });
 
@@ -97,8 +94,8 @@ test('a viewing from Start to End', async ({ server, openPhone }) => {
   await captureWithText(host.page, 'Waiting for tenants to join', 'call-live-host-alone');
 
   await Promise.all([joinCall(tenant), joinCall(secondTenant)]);
-  await pressButton(secondTenant, 'Mute');
-  await pressButton(tenant, 'Turn camera on');
+  await pressButton(secondTenant.page, 'Mute');
+  await pressButton(tenant.page, 'Turn camera on');
   await host.page.getByRole('radio', { name: 'Living room' }).click();
   await host.page.getByRole('radio', { name: 'Kitchen' }).click();
   await waitForVideo(tenant.page, 'Imogen’s camera');
@@ -112,19 +109,19 @@ test('a viewing from Start to End', async ({ server, openPhone }) => {
     captureWithText(host.page, reply.text, 'call-live-host'),
   ]);
   await secondTenant.close();
-  await pressButton(tenant, 'Comment');
+  await pressButton(tenant.page, 'Comment');
   await captureWithText(tenant.page, 'Questions', 'call-live-tenant-panel');
-  await pressButton(host, 'Comment');
+  await pressButton(host.page, 'Comment');
   await captureWithText(host.page, 'Captures', 'call-live-host-panel');
-  await pressButton(host, 'Close panel');
+  await pressButton(host.page, 'Close panel');
 
-  await pressButton(host, 'Turn camera off');
+  await pressButton(host.page, 'Turn camera off');
   await captureWithText(host.page, 'Your camera is off', 'call-live-host-camera-off');
   await captureWithText(tenant.page, 'Imogen’s camera is off', 'call-live-tenant-panel-no-video');
-  await pressButton(host, 'Leave');
+  await pressButton(host.page, 'Leave');
   await captureWithText(host.page, 'Leave without ending?', 'call-live-host-leave');
-  await pressButton(host, 'Stay');
-  await pressButton(host, 'End');
+  await pressButton(host.page, 'Stay');
+  await pressButton(host.page, 'End');
   await captureWithText(host.page, 'End the viewing for everyone?', 'call-live-host-end');
 });
 
@@ -136,13 +133,13 @@ test('interruptions', async ({ server, openPhone }) => {
   const [host, tenant] = await Promise.all(
     [call.host, ...call.tenants].map((user) => openPhone(user, { preparePage })),
   );
-  proxy.setCut(true);
+  proxy.setBlocked(true);
   await Promise.all([joinCall(host), joinCall(tenant)]);
   await captureWithText(tenant.page, 'Connecting to Imogen…', 'call-live-connecting');
-  proxy.setCut(false);
+  proxy.setBlocked(false);
   await waitForVideo(tenant.page, 'Imogen’s camera');
 
-  proxy.setCut(true);
+  proxy.setBlocked(true);
   await host.setOnline(false);
   await captureWithText(host.page, 'Reconnecting…', 'call-live-host-reconnecting');
   await captureWithText(tenant.page, 'Imogen’s connection dropped', 'call-live-host-dropped');

@@ -6,6 +6,7 @@ import { createMessage, createThread } from '../fixtures/notes.js';
 import { grantPropertyAccess } from '../fixtures/properties.js';
 import { createViewing } from '../fixtures/viewings.js';
 import { createSampleHome } from '../fixtures/sampleViewings.js';
+import { pressButton } from '../support/browser/buttons.js';
 import { captureScreen, captureWithText } from '../support/browser/captureScreen.js';
 import { COMMIT_REQUESTS, openThread, sendMessage } from '../support/browser/noteSteps.js';
 import { expect, test } from '../support/browser/test.js';
@@ -91,8 +92,6 @@ async function createInbox(server) {
   );
   return { tenant, threads };
 }
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test('list and threads', async ({ server, openPhone, allowFailedRequests }) => {
   allowFailedRequests(COMMIT_REQUESTS);

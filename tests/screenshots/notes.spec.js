@@ -5,6 +5,7 @@ import { finishViewing } from '../../functions/src/viewings/endViewing.js';
 import { createCallViewing } from '../fixtures/call.js';
 import { createComment } from '../fixtures/notes.js';
 import { createActiveProperty } from '../fixtures/properties.js';
+import { pressButton } from '../support/browser/buttons.js';
 import { joinCall, removeCamera, waitForVideo } from '../support/browser/calls.js';
 import { captureScreen, captureWithText } from '../support/browser/captureScreen.js';
 import { COMMIT_REQUESTS, openPanel, postComment } from '../support/browser/noteSteps.js';
@@ -34,7 +35,6 @@ async function joinMewsViewing(server, openPhone, questions) {
   return { viewing: call.viewing, host, tenant };
 }
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const selectTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
 test('comments, rating, questions and property', async ({ server, openPhone }) => {

@@ -6,9 +6,10 @@ import {
   createSampleViewings,
   getNoonInDays,
 } from '../fixtures/sampleViewings.js';
+import { getButton } from '../support/browser/buttons.js';
 import { captureScreen, scrollTo } from '../support/browser/captureScreen.js';
 import { expect, test } from '../support/browser/test.js';
-import { getButton, openViewingsTab, pickStartTime } from '../support/browser/viewingSteps.js';
+import { openViewingsTab, pickStartTime } from '../support/browser/viewingSteps.js';
 import { createTestUser, createUniqueEmail } from '../support/users.js';
 
 test('host tab and viewing detail', async ({ server, openPhone }) => {

@@ -52,7 +52,7 @@ export function createMediaProxy() {
       await page.addInitScript(redirectCandidates);
     },
 
-    setCut(value) {
+    setBlocked(value) {
       isCut = value;
     },
 

@@ -1,7 +1,4 @@
-/** A string `name` must match in full. */
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './buttons.js';
 
 export function openViewingsTab(page) {
   return page.getByRole('tab', { name: 'Viewings' }).click();
