@@ -7,6 +7,13 @@ import {
 } from 'firebase/auth';
 import { throwAppError } from '../core/errors.js';
 
+/** Verifying an address leaves the current token's claim false, and the rules read the claim. */
+export async function renewStaleVerificationClaim(user) {
+  if (!user?.emailVerified) return;
+  const { claims } = await user.getIdTokenResult();
+  if (!claims.email_verified) await user.getIdToken(true);
+}
+
 /** Each method rejects with an AppError. */
 export function createAuthenticationService({ auth }) {
   async function signUp({ displayName, email, password }) {
@@ -26,7 +33,7 @@ export function createAuthenticationService({ auth }) {
   async function refreshEmailVerification() {
     const user = auth.currentUser;
     await user.reload();
-    // The session sees the change and renews the token.
+    await renewStaleVerificationClaim(user);
     return user.emailVerified;
   }
 

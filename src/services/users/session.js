@@ -1,18 +1,12 @@
 import { onIdTokenChanged, signOut } from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
+import { renewStaleVerificationClaim } from './authentication.js';
 
 const SIGNED_OUT_STATE = { status: 'signedOut', account: null, userServices: null };
 
-/** Verifying an address leaves the current token's claim false, and the rules read the claim. */
-async function renewStaleVerificationClaim(user) {
-  if (!user?.emailVerified) return;
-  try {
-    const { claims } = await user.getIdTokenResult();
-    if (!claims.email_verified) await user.getIdToken(true);
-  } catch (error) {
-    // Offline the SDK renews the token on reconnect; it signs out a user whose session has ended.
-    if (error.code !== 'auth/network-request-failed') console.warn('Token renewal failed', error);
-  }
+/** Offline the SDK renews the token on reconnect; it signs out a user whose session has ended. */
+function handleRenewalError(error) {
+  if (error.code !== 'auth/network-request-failed') console.warn('Token renewal failed', error);
 }
 
 /**
@@ -55,7 +49,7 @@ export function createSession({ auth, createUserServices }) {
   }
 
   onIdTokenChanged(auth, async (user) => {
-    await renewStaleVerificationClaim(user);
+    await renewStaleVerificationClaim(user).catch(handleRenewalError);
     if (isSigningOut || user !== auth.currentUser) return;
 
     const { account } = store.getState();
