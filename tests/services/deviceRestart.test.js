@@ -34,6 +34,9 @@ test('reaches the server again when the network returns after a restart', async 
   await device.setOnline(true);
   await device.services.profile.setRole('tenant');
 
-  const profile = await waitForQueryData(device.services.profile.observeProfile());
+  const profile = await waitForQueryData(
+    device.services.profile.observeProfile(),
+    ({ role }) => role !== 'landlord',
+  );
   expect(profile.role).toBe('tenant');
 });
