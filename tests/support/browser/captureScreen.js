@@ -2,11 +2,8 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { OUTPUT_DIRECTORY } from '../../../dev/stack/settings.js';
+import { DISPLAYS, emulateDisplay, SYSTEM_BARS_STYLE } from './displays.js';
 
-const VIEWPORTS = [
-  { width: 430, height: 932 },
-  { width: 360, height: 640 },
-];
 const FAILING_IMPACTS = ['serious', 'critical'];
 
 // A phone scrolls by touch and by screen reader gesture, with no keyboard focus on the container.
@@ -55,24 +52,30 @@ async function listAccessibilityFindings(page) {
 }
 
 /**
- * Saves the screen at both phone sizes as `.output/screenshots/<size>/<name>.png`. A serious
+ * Saves the screen on each of `DISPLAYS` as `.output/screenshots/<display>/<name>.png`. A serious
  * axe-core finding fails the test, which still goes on to its other screens.
- * @param {{beforeCapture?: () => Promise<void>}} [options] Runs at each size, to scroll for example.
+ * @param {{beforeCapture?: () => Promise<void>}} [options] Runs on each display, to scroll for example.
  */
 export async function captureScreen(page, name, { beforeCapture } = {}) {
-  const originalViewport = page.viewportSize();
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
-    await beforeCapture?.();
+  const originalDisplay = { viewport: page.viewportSize(), insets: {}, fontScale: 1 };
+  const cdpSession = await page.context().newCDPSession(page);
+  for (const [displayName, display] of Object.entries(DISPLAYS)) {
+    await emulateDisplay(page, cdpSession, display);
+    // The app learns of new insets only when a CSS transition ends.
     await waitForStableScreen(page);
-    const size = `${viewport.width}x${viewport.height}`;
+    if (beforeCapture) {
+      await beforeCapture();
+      await waitForStableScreen(page);
+    }
     await page.screenshot({
-      path: path.join(OUTPUT_DIRECTORY, 'screenshots', size, `${name}.png`),
+      path: path.join(OUTPUT_DIRECTORY, 'screenshots', displayName, `${name}.png`),
       animations: 'disabled',
+      style: SYSTEM_BARS_STYLE,
     });
   }
   expect.soft(await listAccessibilityFindings(page), `axe-core on ${name}`).toEqual([]);
-  await page.setViewportSize(originalViewport);
+  await emulateDisplay(page, cdpSession, originalDisplay);
+  await cdpSession.detach();
 }
 
 /** Waits for `text`, then captures the screen as `name`. */
@@ -81,7 +84,7 @@ export async function captureWithText(page, text, name) {
   await captureScreen(page, name);
 }
 
-/** The `captureScreen` options that bring `locator` into view at each size. */
+/** The `captureScreen` options that bring `locator` into view on each display. */
 export function scrollTo(locator) {
   return {
     beforeCapture: () => locator.evaluate((element) => element.scrollIntoView({ block: 'center' })),
