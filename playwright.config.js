@@ -12,7 +12,12 @@ export default defineConfig({
   use: { launchOptions: getLaunchOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },
-    { name: 'screenshots', testDir: 'tests/screenshots', timeout: 420_000, use: { isMobile: true } },
+    {
+      name: 'screenshots',
+      testDir: 'tests/screenshots',
+      timeout: 420_000,
+      use: { isMobile: true },
+    },
     { name: 'integration', testDir: 'tests/integration' },
   ],
 });
