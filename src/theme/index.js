@@ -1,25 +1,13 @@
+import { brandColors } from '../../functions/domain/brand.js';
+
 export const colors = {
-  page: '#F6F8FC',
-  card: '#FFFFFF',
-  tint: '#EEF5FF',
-  heading: '#0E1C36',
-  body: '#33415C',
-  secondary: '#586A86',
-  cardBorder: '#DDE4EF',
+  ...brandColors,
   inputBorder: '#7F8DA6',
   skeleton: '#E4EAF4',
-  primary: '#1769E0',
   primaryTint: '#DBEAFE',
   danger: '#C4281C',
   dangerTint: '#FEF2F2',
-  success: '#0F7A4D',
-  warning: '#B45309',
-  navy: '#071A3D',
-  navyRaised: '#102B5C',
-  gold: '#FFC928',
   callBackground: '#020817',
-  onDark: '#FFFFFF',
-  secondaryOnDark: '#B9C9E5',
   successOnDark: '#86EFAC',
   warningOnDark: '#FDBA74',
   controlOnDark: 'rgba(255, 255, 255, 0.16)',
@@ -30,7 +18,7 @@ export const colors = {
 
 export const tones = {
   green: { text: '#166534', fill: '#DCFCE7' },
-  amber: { text: '#92400E', fill: '#FEF3C7' },
+  amber: { text: colors.onWarningTint, fill: colors.warningTint },
   red: { text: '#991B1B', fill: '#FEE2E2' },
   blue: { text: '#1E40AF', fill: '#DBEAFE' },
   grey: { text: '#475569', fill: '#F1F5F9' },

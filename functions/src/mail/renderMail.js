@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
-import { BRAND_FONT_FAMILY, brandColors as colors } from './brand.js';
+import { brandColors as colors } from '../../domain/brand.js';
+import { BRAND_FONT_FAMILY } from './brand.js';
 
 export const LOGO_CONTENT_ID = 'logo@porchlight';
 export const PHOTO_CONTENT_ID = 'photo@porchlight';

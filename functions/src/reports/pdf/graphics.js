@@ -20,19 +20,19 @@ const LOGO_SHAPES = [
   {
     path: 'M10 37.5V19A8.5 8.5 0 0 1 27 19V37.5Z',
     fillColor: colors.primary,
-    strokeColor: colors.white,
+    strokeColor: colors.onDark,
     strokeWidth: 2.5,
   },
-  { path: 'M22.5 26.5V26.51', strokeColor: colors.white, strokeWidth: 2.8 },
+  { path: 'M22.5 26.5V26.51', strokeColor: colors.onDark, strokeWidth: 2.8 },
   {
     path: 'M36.5 13.1V11.3M36.5 27.4V28.7M34.2 27.4H38.8',
-    strokeColor: colors.white,
+    strokeColor: colors.onDark,
     strokeWidth: 1.3,
   },
   {
     path: 'M31.4 16.3L36.5 13.1L41.6 16.3Z',
-    fillColor: colors.white,
-    strokeColor: colors.white,
+    fillColor: colors.onDark,
+    strokeColor: colors.onDark,
     strokeWidth: 0.9,
   },
   {

@@ -1,3 +1,5 @@
+import { brandColors } from '../../../domain/brand.js';
+
 /** A4, in points. Layout coordinates start at the top left of a page and grow downwards. */
 export const PAGE = { width: 595.28, height: 841.89, margin: 36, headerHeight: 58 };
 export const CONTENT_WIDTH = PAGE.width - 2 * PAGE.margin;
@@ -8,28 +10,12 @@ export const CONTENT_HEIGHT = FOOTER_TOP - 12 - CONTENT_TOP;
 export const TILE_GAP = 10;
 export const CORNER_RADIUS = 8;
 
-export const colors = {
-  heading: '#0E1C36',
-  body: '#33415C',
-  secondary: '#586A86',
-  border: '#DDE4EF',
-  tint: '#EEF5FF',
-  muted: '#F6F8FC',
-  primary: '#1769E0',
-  navy: '#071A3D',
-  navyRaised: '#102B5C',
-  gold: '#FFC928',
-  white: '#FFFFFF',
-  success: '#0F7A4D',
-  warning: '#B45309',
-  warningFill: '#FEF3C7',
-  warningText: '#92400E',
-};
+export const colors = brandColors;
 
 export const textStyles = {
   figure: { weight: 'semibold', size: 26, lineHeight: 32, color: colors.heading },
   title: { weight: 'semibold', size: 21, lineHeight: 28, color: colors.heading },
-  brand: { weight: 'semibold', size: 16, lineHeight: 22, color: colors.white },
+  brand: { weight: 'semibold', size: 16, lineHeight: 22, color: colors.onDark },
   heading: { weight: 'semibold', size: 14, lineHeight: 20, color: colors.heading },
   strong: { weight: 'semibold', size: 11, lineHeight: 16, color: colors.heading },
   body: { weight: 'regular', size: 11, lineHeight: 16, color: colors.body },

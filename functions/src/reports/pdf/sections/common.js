@@ -6,7 +6,7 @@ const ROW_PADDING = 7;
 const PANEL_PADDING = 12;
 
 export function createRule(y, { x = 0, width = CONTENT_WIDTH } = {}) {
-  return { type: 'rule', x, y, width, color: colors.border };
+  return { type: 'rule', x, y, width, color: colors.cardBorder };
 }
 
 export function createPanel(box, color) {
@@ -63,7 +63,7 @@ export function createNotice({ createText }, { title, text, icon, fillColor, tex
 }
 
 export function createEmptyNotice(typesetter, text) {
-  return createNotice(typesetter, { text, fillColor: colors.muted, textColor: colors.secondary });
+  return createNotice(typesetter, { text, fillColor: colors.page, textColor: colors.secondary });
 }
 
 /** The image cropped to `box`, or a panel that says `missingText` when there is no `image`. */
@@ -72,7 +72,7 @@ export function createPicture({ createText }, { image, missingText }, box) {
   const centerX = box.x + box.width / 2;
   const centerY = box.y + box.height / 2;
   return [
-    createPanel(box, colors.muted),
+    createPanel(box, colors.page),
     createIcon('image', { x: centerX - 14, y: centerY - 26, size: 28, color: colors.secondary }),
     createText(missingText, textStyles.caption, {
       x: centerX,

@@ -59,8 +59,8 @@ function createUnshownRoomsNotice(typesetter, roomTags, hasRoomRecord) {
       ? 'In the listing, but not shown'
       : 'In the listing, but not marked as shown',
     text: hasRoomRecord ? roomNames : `${roomNames}. No room was marked during this viewing.`,
-    fillColor: colors.warningFill,
-    textColor: colors.warningText,
+    fillColor: colors.warningTint,
+    textColor: colors.onWarningTint,
   });
   return { ...notice, spaceBefore: 16 };
 }

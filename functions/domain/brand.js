@@ -1,0 +1,20 @@
+/** The colours that the app, the PDF report, e-mails and web pages share. */
+export const brandColors = {
+  page: '#F6F8FC',
+  card: '#FFFFFF',
+  tint: '#EEF5FF',
+  heading: '#0E1C36',
+  body: '#33415C',
+  secondary: '#586A86',
+  cardBorder: '#DDE4EF',
+  primary: '#1769E0',
+  success: '#0F7A4D',
+  warning: '#B45309',
+  warningTint: '#FEF3C7',
+  onWarningTint: '#92400E',
+  navy: '#071A3D',
+  navyRaised: '#102B5C',
+  gold: '#FFC928',
+  onDark: '#FFFFFF',
+  secondaryOnDark: '#B9C9E5',
+};
