@@ -3,12 +3,23 @@ import { SetupError } from '../../../dev/stack/SetupError.js';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  'WebRtcHideLocalIpsWithMdns',
+  // A page reloaded offline is served by Playwright, so it would count as a public site.
+  'LocalNetworkAccessChecks',
+  // These start unused renderer processes for each browser context, at a second of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+];
+
 function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
-  if (!executablePath)
+  if (!executablePath) {
     throw new SetupError('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
+  }
   return executablePath;
 }
 
@@ -18,8 +29,7 @@ export function getLaunchOptions() {
     executablePath: findChromium(),
     args: [
       '--allow-loopback-in-peer-connection',
-      // A page reloaded offline is served by Playwright, so it would count as a public site.
-      '--disable-features=WebRtcHideLocalIpsWithMdns,LocalNetworkAccessChecks',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
       '--disable-background-networking',
