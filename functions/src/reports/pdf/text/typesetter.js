@@ -60,7 +60,7 @@ export function createTypesetter() {
     ) {
       const runs = shapeWord(word.text, wordLevels, style.weight);
       const widthEm = runs.reduce((total, run) => total + run.widthEm, 0);
-      return { ...word, runs, width: widthEm * style.size };
+      return { text: word.text, index: word.index, runs, width: widthEm * style.size };
     }
 
     const ellipsis = measureWord({ text: '…' }, [baseLevel]);
