@@ -58,13 +58,16 @@ export function createCommentRows(typesetter, comments, title) {
 
 export function createCommentsSection(typesetter, { comments }) {
   const title = 'Comments by category';
+  if (comments.length === 0) {
+    return [
+      createHeading(typesetter, title),
+      createEmptyNotice(typesetter, 'No comments were added during this viewing.'),
+    ];
+  }
   const { positives, concerns } = countSentiments(comments);
   const heading = createHeading(typesetter, title, {
     detail: `${formatCount(positives, 'positive')} · ${formatCount(concerns, 'concern')}`,
-    aside: comments.length > 0 ? 'Video time' : '',
+    aside: 'Video time',
   });
-  if (comments.length === 0) {
-    return [heading, createEmptyNotice(typesetter, 'No comments were added during this viewing.')];
-  }
   return [heading, ...createCommentRows(typesetter, comments, title)];
 }

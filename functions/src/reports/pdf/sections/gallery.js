@@ -4,7 +4,7 @@ import { createPicture } from './common.js';
 
 const TARGET_ROW_HEIGHT = 164;
 const MIN_ROW_HEIGHT = 132;
-const MAX_ROW_HEIGHT = 190;
+const MAX_ROW_HEIGHT = 210;
 const MIN_ASPECT_RATIO = 0.45;
 const MAX_ASPECT_RATIO = 2.2;
 const PLACEHOLDER_ASPECT_RATIO = 0.75;
@@ -37,8 +37,8 @@ function splitRows(tiles) {
     const row = rows.at(-1);
     // The first two tiles always share a row: they are the listing photo and its capture.
     const isFirstPair = rows.length === 1 && row.length === 1;
-    if (isFirstPair || (row && getJustifiedHeight([...row, tile]) >= MIN_ROW_HEIGHT))
-      row.push(tile);
+    const fitsInRow = row && getJustifiedHeight([...row, tile]) >= MIN_ROW_HEIGHT;
+    if (isFirstPair || fitsInRow) row.push(tile);
     else rows.push([tile]);
   }
   return rows;

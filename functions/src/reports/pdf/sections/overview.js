@@ -19,7 +19,7 @@ function formatDate(time, timeZone) {
 
 function createTitleBlock({ createText }, { property, tenantName, viewedAt, timeZone }) {
   const maxWidth = CONTENT_WIDTH;
-  const title = createText(property.title, textStyles.title, { maxWidth });
+  const title = createText(property.title, textStyles.title, { maxWidth, maxLineCount: 6 });
   const subtitleParts = [
     property.addressText && isolateText(property.addressText),
     `Viewed by ${isolateText(tenantName)} on ${formatDate(viewedAt, timeZone)}`,
@@ -55,7 +55,8 @@ function createRatingCard(typesetter, content) {
   const elements = [...createScore(typesetter, rating), ...stars];
   let height = 52;
 
-  if (avgRating !== null) {
+  const hasOtherRatings = ratingCount > (rating === null ? 0 : 1);
+  if (hasOtherRatings) {
     const average = `Average ${avgRating.toFixed(1)} from ${formatCount(ratingCount, 'viewing')}`;
     const date = `As of ${formatDate(generatedAt, timeZone)}`;
     const averageStyle = { ...textStyles.caption, color: colors.body };

@@ -2,7 +2,7 @@ import { isRightToLeft, reorderRuns, resolveLevels } from './bidi.js';
 import { normalizeText, splitGraphemes, splitWords } from './segmentation.js';
 import { createShaper } from './shaping.js';
 
-/** Keeps any one paragraph, even of the widest glyphs, shorter than a page. */
+/** Keeps a paragraph of body text, even of the widest glyphs, shorter than a page. */
 const DEFAULT_MAX_LINE_COUNT = 32;
 
 function sumWidths(words) {
