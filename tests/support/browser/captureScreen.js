@@ -58,6 +58,7 @@ async function listAccessibilityFindings(page) {
  */
 export async function captureScreen(page, name, { beforeCapture } = {}) {
   const originalDisplay = { viewport: page.viewportSize(), insets: {}, fontScale: 1 };
+  // Never detached: that would put an offline page back online. It ends with the page.
   const cdpSession = await page.context().newCDPSession(page);
   for (const [displayName, display] of Object.entries(DISPLAYS)) {
     await emulateDisplay(page, cdpSession, display);
@@ -75,7 +76,6 @@ export async function captureScreen(page, name, { beforeCapture } = {}) {
   }
   expect.soft(await listAccessibilityFindings(page), `axe-core on ${name}`).toEqual([]);
   await emulateDisplay(page, cdpSession, originalDisplay);
-  await cdpSession.detach();
 }
 
 /** Waits for `text`, then captures the screen as `name`. */
