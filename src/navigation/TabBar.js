@@ -32,7 +32,13 @@ function Tab({ name, badgeCount = 0, isSelected, onPress }) {
         />
         <CountBadge count={badgeCount} style={styles.badge} />
       </View>
-      <AppText variant="caption" weight={isSelected ? 'semibold' : 'medium'} color={color}>
+      <AppText
+        variant="caption"
+        weight={isSelected ? 'semibold' : 'medium'}
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {name}
       </AppText>
     </PressableArea>

@@ -17,9 +17,9 @@ export function Card({ isPadded = true, isDark = false, style, ...viewProps }) {
 }
 
 /** A card of rows with a divider between each pair. */
-export function ListCard({ children, style }) {
+export function ListCard({ children }) {
   return (
-    <Card isPadded={false} style={style}>
+    <Card isPadded={false}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}

@@ -25,7 +25,6 @@ export function Chip({
   isSelected = false,
   isDark = false,
   tone = TINT_TONE,
-  role = 'radio',
   disabled = false,
   style,
   ...pressableProps
@@ -35,8 +34,8 @@ export function Chip({
 
   return (
     <PressableArea
-      role={role}
-      aria-checked={role === 'button' ? undefined : isSelected}
+      role="radio"
+      aria-checked={isSelected}
       aria-label={count === undefined ? label : `${label} ${count}`}
       disabled={disabled}
       style={[

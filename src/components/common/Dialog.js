@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing, tones } from '../../theme/index.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
@@ -19,6 +20,7 @@ export function Dialog({
   onCancel,
   onDismissed,
 }) {
+  const insets = useSafeAreaInsets();
   const iconColors = isDestructive ? { color: colors.danger, fill: tones.red.fill } : {};
 
   return (
@@ -29,12 +31,14 @@ export function Dialog({
       onDismissed={onDismissed}
       style={styles.overlay}
     >
-      <View style={styles.dialog}>
-        {icon ? <IconCircle name={icon} size={52} {...iconColors} /> : null}
-        <AppText role="heading" variant="h4">
-          {title}
-        </AppText>
-        <AppText variant="bodySmall">{message}</AppText>
+      <View style={[styles.dialog, { marginBottom: insets.bottom + spacing.lg }]}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {icon ? <IconCircle name={icon} size={52} {...iconColors} /> : null}
+          <AppText role="heading" variant="h4">
+            {title}
+          </AppText>
+          <AppText variant="bodySmall">{message}</AppText>
+        </ScrollView>
         <View style={styles.actions}>
           <Button
             label={confirmLabel}
@@ -52,10 +56,11 @@ export function Dialog({
 const styles = StyleSheet.create({
   overlay: { justifyContent: 'center', paddingHorizontal: spacing.xl },
   dialog: {
-    gap: spacing.sm,
+    flexShrink: 1,
     padding: spacing.xl,
     borderRadius: radii.sheet,
     backgroundColor: colors.card,
   },
-  actions: { gap: spacing.sm, marginTop: spacing.md },
+  content: { gap: spacing.sm },
+  actions: { gap: spacing.sm, marginTop: spacing.lg },
 });

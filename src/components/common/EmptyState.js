@@ -6,19 +6,14 @@ import { IconCircle } from './IconCircle.js';
 import { Illustration } from './Illustration.js';
 
 /** A centred `illustration` (by name) or `icon`, a title, a sentence and Button props. */
-export function EmptyState({
-  illustration,
-  icon,
-  title,
-  message,
-  action,
-  secondaryAction,
-  isDark = false,
-  style,
-}) {
+export function EmptyState({ illustration, icon, title, message, action, isDark = false, style }) {
   return (
     <View style={[styles.container, style]}>
-      {illustration ? <Illustration name={illustration} /> : <IconCircle name={icon} size={72} />}
+      {illustration ? (
+        <Illustration name={illustration} style={styles.illustration} />
+      ) : (
+        <IconCircle name={icon} size={72} />
+      )}
       <AppText
         role="heading"
         variant="h3"
@@ -38,7 +33,6 @@ export function EmptyState({
         </AppText>
       ) : null}
       {action && <Button style={styles.action} {...action} />}
-      {secondaryAction && <Button variant={isDark ? 'onDark' : 'text'} {...secondaryAction} />}
     </View>
   );
 }
@@ -46,11 +40,14 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     padding: spacing.lg,
   },
+  // On a screen that does not scroll, the drawing shrinks so that the action stays visible.
+  illustration: { flexShrink: 1 },
   title: { marginTop: spacing.sm, maxWidth: '100%' },
   message: { maxWidth: 300 },
   action: { marginTop: spacing.sm, minWidth: 170 },

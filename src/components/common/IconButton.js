@@ -17,7 +17,6 @@ export function IconButton({
   icon,
   label,
   variant = 'outline',
-  size = sizes.touchTarget,
   disabled = false,
   style,
   ...pressableProps
@@ -30,19 +29,21 @@ export function IconButton({
       disabled={disabled}
       style={[
         styles.button,
-        { width: size, height: size, backgroundColor: fill, borderColor: border },
+        { backgroundColor: fill, borderColor: border },
         disabled && styles.disabled,
         style,
       ]}
       {...pressableProps}
     >
-      <Icon name={icon} size={size / 2} color={iconColor} />
+      <Icon name={icon} size={22} color={iconColor} />
     </PressableArea>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

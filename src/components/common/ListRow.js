@@ -5,8 +5,9 @@ import { Icon } from './Icon.js';
 import { PressableArea } from './PressableArea.js';
 
 /**
- * A row that starts with `icon` or any `leading` element. With `onPress` it is a button, and ends
- * in a chevron unless `trailing` is given (null for nothing).
+ * A row that starts with `icon` or any `leading` element, then has `title` and `subtitle` or any
+ * `children`. With `onPress` it is a button, and ends in a chevron unless `trailing` is given (null
+ * for nothing).
  */
 export function ListRow({
   title,
@@ -17,24 +18,27 @@ export function ListRow({
   isDestructive = false,
   onPress,
   style,
+  children,
   ...containerProps
 }) {
   const Container = onPress ? PressableArea : View;
 
   return (
-    <Container {...(onPress && { onPress })} style={[styles.row, style]} {...containerProps}>
+    <Container onPress={onPress} style={[styles.row, style]} {...containerProps}>
       {icon ? (
         <Icon name={icon} size={22} color={isDestructive ? colors.danger : colors.primary} />
       ) : (
         leading
       )}
       <View style={styles.text}>
-        <AppText
-          weight={subtitle ? 'semibold' : 'medium'}
-          color={isDestructive ? colors.danger : colors.heading}
-        >
-          {title}
-        </AppText>
+        {children ?? (
+          <AppText
+            weight={subtitle ? 'semibold' : 'medium'}
+            color={isDestructive ? colors.danger : colors.heading}
+          >
+            {title}
+          </AppText>
+        )}
         {subtitle ? (
           <AppText variant="label" color={colors.secondary}>
             {subtitle}

@@ -14,8 +14,8 @@ export function OfflineBanner({ isOnline, unsentCount }) {
       title="You’re offline"
       message={
         unsentCount > 0
-          ? `${formatCount(unsentCount, 'item is', 'items are')} only on this phone so far.`
-          : 'Showing what’s saved on this phone.'
+          ? `${formatCount(unsentCount, 'item')} not sent yet.`
+          : 'Showing what’s on this phone.'
       }
       style={styles.banner}
     />

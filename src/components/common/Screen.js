@@ -18,7 +18,8 @@ import { LightStatusBar } from './LightStatusBar.js';
  * @param {boolean} [props.isScrollable] False when the content is a list or fills the screen; it
  *   then has no padding.
  * @param {boolean} [props.isTab] The tab bar already covers the bottom inset.
- * @param {boolean} [props.isEdgeToEdge] The content starts under the status bar.
+ * @param {boolean} [props.isEdgeToEdge] The content starts under the status bar, and does not
+ *   bounce, which on iOS would open a gap above it.
  * @param {boolean} [props.isDark]
  */
 export function Screen({
@@ -70,6 +71,7 @@ export function Screen({
             refreshControl={refreshControl}
             bottomOffset={footerHeight + spacing.xl}
             extraKeyboardSpace={-bottomInset}
+            bounces={!isEdgeToEdge}
             keyboardShouldPersistTaps="handled"
             style={styles.flexible}
             contentContainerStyle={[

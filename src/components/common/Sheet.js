@@ -1,4 +1,6 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../theme/index.js';
 import { AppText } from './AppText.js';
@@ -17,6 +19,18 @@ export function Sheet({
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef(null);
+
+  // The keyboard shortens the ScrollView, and iOS then leaves the focused input out of view.
+  function scrollToFocusedInput({ nativeEvent: { layout: viewport } }) {
+    if (!KeyboardController.isVisible()) return;
+    const scrollView = scrollRef.current;
+    const input = TextInput.State.currentlyFocusedInput();
+    input?.measureLayout(scrollView.getInnerViewRef(), (left, top, width, height) => {
+      const overflow = top + height + spacing.md - viewport.height;
+      if (overflow > 0) scrollView.scrollTo({ y: Math.min(overflow, top), animated: false });
+    });
+  }
 
   return (
     <Overlay
@@ -41,8 +55,14 @@ export function Sheet({
           <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
         <ScrollView
+          ref={scrollRef}
+          onLayout={scrollToFocusedInput}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, contentStyle]}
+          contentContainerStyle={[
+            styles.content,
+            footer && styles.contentAboveFooter,
+            contentStyle,
+          ]}
         >
           {children}
         </ScrollView>
@@ -69,5 +89,12 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  contentAboveFooter: { paddingBottom: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+  },
 });

@@ -31,14 +31,12 @@ export function StarRating({ value, onChange }) {
   );
 }
 
-/** One star and a figure such as 4.3, or "Not rated" for null. */
-export function RatingValue({ value, color = colors.heading, starColor = colors.warning }) {
-  if (value === null) return <AppText variant="caption">Not rated</AppText>;
-
+/** One star and a figure such as 4.3. */
+export function RatingValue({ value }) {
   return (
     <View style={[styles.row, styles.value]}>
-      <Icon name="star" size={18} color={starColor} />
-      <AppText variant="bodySmall" weight="semibold" color={color}>
+      <Icon name="star" size={18} color={colors.warning} />
+      <AppText variant="bodySmall" weight="semibold" color={colors.heading}>
         {value.toFixed(1)}
       </AppText>
     </View>

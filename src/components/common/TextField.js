@@ -18,9 +18,9 @@ export function TextField({
   characterLimit,
   value,
   multiline,
+  enterKeyHint,
   onFocus,
   onBlur,
-  onLayout,
   style,
   inputStyle,
   ...inputProps
@@ -34,7 +34,6 @@ export function TextField({
       error={error}
       counter={characterLimit ? `${value.length} of ${characterLimit}` : counter}
       style={style}
-      onLayout={onLayout}
     >
       <View style={[fieldBoxStyle, isFocused && styles.focused, error ? styles.invalid : null]}>
         {icon ? <Icon name={icon} /> : null}
@@ -42,6 +41,9 @@ export function TextField({
           aria-label={label}
           value={value}
           multiline={multiline}
+          enterKeyHint={enterKeyHint}
+          // Blurring before the next field takes focus would hide the keyboard and show it again.
+          submitBehavior={enterKeyHint === 'next' ? 'submit' : undefined}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondary}
           onFocus={(event) => {

@@ -34,6 +34,8 @@ export function HistoryList({ history, ...listProps }) {
       onEndReached={history.loadOlder}
       onEndReachedThreshold={0.3}
       maintainVisibleContentPosition={SCROLL_ANCHOR}
+      // Android's default clipping stops `selectable` text in the rows from being selected.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListFooterComponent={<OlderRecordsStatus history={history} />}

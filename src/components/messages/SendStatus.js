@@ -30,10 +30,12 @@ function StatusAction({ icon, label, onPress }) {
 
 /** The state of a queued write. A sent one shows `sentLabel`, or nothing without it. */
 export function SendStatus({ sendState = 'sent', sentLabel, onRetry, onDelete }) {
-  if (sendState === 'sending')
+  if (sendState === 'sending') {
     return <StatusLabel icon="clock-outline" label={SEND_STATE_LABELS.sending} />;
-  if (sendState === 'sent')
+  }
+  if (sendState === 'sent') {
     return sentLabel ? <StatusLabel icon="check" label={sentLabel} /> : null;
+  }
 
   return (
     <View aria-live="polite" style={styles.row}>

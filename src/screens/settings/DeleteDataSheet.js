@@ -84,7 +84,6 @@ export function DeleteDataSheet({ isVisible, onClose, onDismissed }) {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <PasswordField control={form.control} name="password" enterKeyHint="done" />
