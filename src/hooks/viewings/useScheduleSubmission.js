@@ -1,37 +1,19 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useAction } from '../useAction.js';
+import { useDiscardGuard } from '../useDiscardGuard.js';
 
 /** Saves a scheduling form, keeps its `error`, and asks before a dirty form is left unsaved. */
 export function useScheduleSubmission({ isDirty, save, onSaved }) {
-  const navigation = useNavigation();
   const [error, setError] = useState(null);
-  const [exitAction, setExitAction] = useState(null);
-  const isSavedRef = useRef(false);
+  const { run: submit, isPending: isSubmitting } = useAction(saveForm, setError);
+  const { allowExit, discardDialog } = useDiscardGuard({ isDirty, isSaving: isSubmitting });
 
-  usePreventRemove(isDirty, ({ data }) => {
-    if (isSavedRef.current) navigation.dispatch(data.action);
-    else setExitAction(data.action);
-  });
-
-  const submission = useAction(async (values) => {
+  async function saveForm(values) {
     setError(null);
     await save(values);
-    isSavedRef.current = true;
+    allowExit();
     onSaved(values);
-  }, setError);
+  }
 
-  return {
-    submit: submission.run,
-    isSubmitting: submission.isPending,
-    error,
-    discardDialog: {
-      isVisible: exitAction !== null,
-      onCancel: () => setExitAction(null),
-      onConfirm() {
-        setExitAction(null);
-        navigation.dispatch(exitAction);
-      },
-    },
-  };
+  return { submit, isSubmitting, error, discardDialog };
 }

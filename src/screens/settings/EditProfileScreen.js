@@ -1,23 +1,24 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { profileSchema } from '../../../functions/domain/account.js';
 import { DISPLAY_NAME_MAX_LENGTH } from '../../../functions/domain/users.js';
+import { AppText } from '../../components/common/AppText.js';
 import { Badge } from '../../components/common/Badge.js';
 import { Button } from '../../components/common/Button.js';
-import { Card, ListCard } from '../../components/common/Card.js';
+import { Card } from '../../components/common/Card.js';
 import { Dialog } from '../../components/common/Dialog.js';
 import { FormTextField } from '../../components/common/FormTextField.js';
-import { ListRow } from '../../components/common/ListRow.js';
 import { Notice } from '../../components/common/Notice.js';
 import { OfflineBanner } from '../../components/common/OfflineBanner.js';
 import { Screen } from '../../components/common/Screen.js';
 import { ScreenHeader } from '../../components/common/ScreenHeader.js';
+import { SectionHeader } from '../../components/common/SectionHeader.js';
 import { useAvatarDraft } from '../../hooks/account/useAvatarDraft.js';
 import { useConnectivity } from '../../hooks/useConnectivity.js';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useAuthForm } from '../../hooks/users/useAuthForm.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSession } from '../../hooks/useSession.js';
+import { colors } from '../../theme/index.js';
 import { showToast } from '../../utils/toast.js';
 import { AvatarEditor } from './AvatarEditor.js';
 
@@ -26,34 +27,29 @@ export function EditProfileScreen({ navigation }) {
   const { profile, email, isEmailVerified } = useSession();
   const connectivity = useConnectivity();
   const avatarDraft = useAvatarDraft();
-  const [isSaved, setIsSaved] = useState(false);
-  const [blockedAction, setBlockedAction] = useState(null);
 
   const { control, submitForm, isSubmitting, formError } = useAuthForm({
     schema: profileSchema,
     defaultValues: { displayName: profile.displayName },
-    async onSubmit({ displayName }) {
-      await account.saveProfile({ displayName, avatarFile: avatarDraft.avatarFile });
-      showToast('Profile saved');
-      setIsSaved(true);
-    },
+    onSubmit: saveProfile,
   });
   const displayName = useWatch({ control, name: 'displayName' });
-  const hasChanges = displayName !== profile.displayName || avatarDraft.avatarFile !== undefined;
+  const isDirty = displayName !== profile.displayName || avatarDraft.avatarFile !== undefined;
+  const { allowExit, discardDialog } = useDiscardGuard({ isDirty, isSaving: isSubmitting });
 
-  usePreventRemove(hasChanges && !isSaved, ({ data }) => {
-    if (!isSubmitting) setBlockedAction(data.action);
-  });
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  async function saveProfile(values) {
+    await account.saveProfile({ ...values, avatarFile: avatarDraft.avatarFile });
+    showToast('Profile saved');
+    allowExit();
+    navigation.goBack();
+  }
 
   const footer = (
     <>
       {formError ? <Notice tone="red" icon="alert-circle-outline" message={formError} /> : null}
       <Button
         label="Save"
-        disabled={!hasChanges && !isSubmitting}
+        disabled={!isDirty && !isSubmitting}
         isBusy={isSubmitting}
         onPress={submitForm}
       />
@@ -80,10 +76,9 @@ export function EditProfileScreen({ navigation }) {
         autoComplete="name"
         enterKeyHint="done"
       />
-      <ListCard>
-        <ListRow
+      <Card>
+        <SectionHeader
           title="E-mail"
-          subtitle={email}
           trailing={
             isEmailVerified ? (
               <Badge tone="green" label="Verified" />
@@ -92,16 +87,17 @@ export function EditProfileScreen({ navigation }) {
             )
           }
         />
-      </ListCard>
+        <AppText variant="label" color={colors.secondary}>
+          {email}
+        </AppText>
+      </Card>
       <Dialog
-        isVisible={blockedAction !== null}
         title="Discard your changes?"
         message="Your new name or photo hasn’t been saved."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         isDestructive
-        onConfirm={() => navigation.dispatch(blockedAction)}
-        onCancel={() => setBlockedAction(null)}
+        {...discardDialog}
       />
     </Screen>
   );
