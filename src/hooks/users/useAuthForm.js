@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { getErrorMessage } from '../../utils/errorMessages/index.js';
 
 const FIELD_BY_ERROR_CODE = {
@@ -24,7 +25,10 @@ export function useAuthForm({ schema, defaultValues, onSubmit }) {
     try {
       await onSubmit(values);
     } catch (error) {
-      setError(FIELD_BY_ERROR_CODE[error.code] ?? 'root', { message: getErrorMessage(error) });
+      const fieldName = FIELD_BY_ERROR_CODE[error.code];
+      // On a small phone, the keyboard would hide `formError`.
+      if (!fieldName) Keyboard.dismiss();
+      setError(fieldName ?? 'root', { message: getErrorMessage(error) }, { shouldFocus: true });
     }
   });
 

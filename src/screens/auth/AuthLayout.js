@@ -14,7 +14,7 @@ import { Wordmark } from './Wordmark.js';
 const CARD_OVERLAP = 64;
 
 /** A navy heading over a white card. `alternative` is `{ prompt, label, onPress }`. */
-export function AuthLayout({ title, subtitle, error, alternative, children }) {
+export function AuthLayout({ title, subtitle, error, alternative, footer, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
 
@@ -27,7 +27,7 @@ export function AuthLayout({ title, subtitle, error, alternative, children }) {
   );
 
   return (
-    <Screen isEdgeToEdge header={header} contentStyle={styles.content}>
+    <Screen isEdgeToEdge header={header} footer={footer} contentStyle={styles.content}>
       <LightStatusBar />
       <View style={styles.hero}>
         <AppText role="heading" variant="h1" color={colors.onDark}>

@@ -24,7 +24,7 @@ export function MailConfirmation({ introduction, email, onResend, children }) {
           {email}
         </AppText>
         <AppText variant="caption" align="center">
-          Can’t find it? Look in your spam folder.
+          Not there? Check your spam.
         </AppText>
       </View>
       {children}

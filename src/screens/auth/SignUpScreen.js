@@ -18,7 +18,7 @@ export function SignUpScreen({ navigation, route }) {
   return (
     <AuthLayout
       title="Create your account"
-      subtitle="Invited to a viewing? Use the address that the invitation came to."
+      subtitle="Invited to a viewing? Use the address on your invitation."
       error={formError}
       alternative={{
         prompt: 'Already have an account?',

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { Notice } from '../../components/common/Notice.js';
@@ -8,6 +9,11 @@ import { useSession } from '../../hooks/useSession.js';
 import { AuthLayout } from './AuthLayout.js';
 import { MailConfirmation } from './MailConfirmation.js';
 
+const HEADING = {
+  title: 'Verify your e-mail',
+  subtitle: 'It keeps invitations between the people they’re meant for.',
+};
+
 export function VerifyEmailScreen({ navigation }) {
   const { authentication } = useServices();
   const { email, isEmailVerified } = useSession();
@@ -16,34 +22,43 @@ export function VerifyEmailScreen({ navigation }) {
     setIsStillUnverified(!(await authentication.refreshEmailVerification()));
   });
 
-  return (
-    <AuthLayout
-      title="Verify your e-mail"
-      subtitle="It keeps invitations between the people they’re meant for."
-    >
-      {isEmailVerified ? (
+  if (isEmailVerified) {
+    return (
+      <AuthLayout {...HEADING} footer={<Button label="Continue" onPress={navigation.goBack} />}>
         <EmptyState
           illustration="verified"
           title="You’re verified"
           message="You can now send and accept invitations."
-          action={{ label: 'Continue', onPress: navigation.goBack }}
+          style={styles.confirmation}
         />
-      ) : (
-        <MailConfirmation
-          introduction="Open the link that we sent to"
-          email={email}
-          onResend={authentication.sendVerificationEmail}
-        >
-          {isStillUnverified && (
-            <Notice tone="amber" message="Not verified yet. Open the link, then try again." />
-          )}
-          <Button
-            label="I’ve opened the link"
-            isBusy={verificationCheck.isPending}
-            onPress={verificationCheck.run}
-          />
-        </MailConfirmation>
+      </AuthLayout>
+    );
+  }
+
+  const footer = (
+    <>
+      {isStillUnverified && (
+        <Notice tone="amber" message="Not verified yet. Open the link, then try again." />
       )}
+      <Button
+        label="I’ve opened the link"
+        isBusy={verificationCheck.isPending}
+        onPress={verificationCheck.run}
+      />
+    </>
+  );
+
+  return (
+    <AuthLayout {...HEADING} footer={footer}>
+      <MailConfirmation
+        introduction="Open the link that we sent to"
+        email={email}
+        onResend={authentication.sendVerificationEmail}
+      />
     </AuthLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  confirmation: { padding: 0 },
+});

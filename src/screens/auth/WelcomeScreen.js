@@ -39,14 +39,14 @@ export function WelcomeScreen({ navigation }) {
 const styles = StyleSheet.create({
   content: { paddingTop: 0, paddingHorizontal: 0, gap: spacing.xl },
   hero: {
-    flex: 1,
+    flexGrow: 1,
     overflow: 'hidden',
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
     backgroundColor: colors.navy,
   },
   wordmark: { paddingHorizontal: spacing.md },
-  artwork: { flex: 1, minHeight: 200 },
+  artwork: { flexGrow: 1, minHeight: 120 },
   introduction: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   actions: { gap: spacing.md, marginTop: spacing.md },
 });

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from '../../components/common/Illustration.js';
 import { QueryState } from '../../components/common/QueryState.js';
@@ -15,6 +16,7 @@ export function LaunchScreen() {
   if (profileQuery.status !== 'offline' && profileQuery.status !== 'error') {
     return (
       <View role="progressbar" aria-label="Opening Porchlight" accessible style={styles.splash}>
+        <StatusBar style="light" />
         <Illustration name="logo" width={LOGO_SIZE} height={LOGO_SIZE} />
       </View>
     );

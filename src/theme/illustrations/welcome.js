@@ -1,8 +1,9 @@
 import { fonts } from '../index.js';
 import { drawLantern } from './parts.js';
 
+// The outer houses and the ground extend past the viewBox, to fill a frame that is wider than it.
 export const welcome = `<svg viewBox="0 0 390 380">
-  <path d="M0 196l34-26 30 24v150H0zM330 176l40-30 20 15v183h-60z" fill="#0B2249"/>
+  <path d="M-30 219l64-49 30 24v150h-94zM330 176l40-30 64 48v150H330z" fill="#0B2249"/>
   <rect x="62" y="58" width="22" height="52" rx="2" fill="#16356E"/>
   <path d="M34 132l92-72 92 72v212H34z" fill="#16356E"/>
   <path d="M24 139L126 59l102 80" fill="none" stroke="#2A55A0" stroke-width="9" stroke-linecap="round" stroke-linejoin="round"/>
@@ -21,7 +22,7 @@ export const welcome = `<svg viewBox="0 0 390 380">
   ${drawLantern(146, 248, 1)}
   <rect x="50" y="334" width="76" height="10" rx="2" fill="#B9C9E5"/>
   <path d="M134 344a15 15 0 0 1 9-27 19 19 0 0 1 36 2 14 14 0 0 1 6 25z" fill="#0F7A4D"/>
-  <path d="M0 345h390" stroke="#2A55A0" stroke-width="2"/>
+  <path d="M-400 345H790" stroke="#2A55A0" stroke-width="2"/>
   <rect x="186" y="28" width="172" height="328" rx="30" fill="#020817" stroke="#B9C9E5" stroke-width="3"/>
   <clipPath id="phone-clip"><rect x="194" y="36" width="156" height="312" rx="23"/>
   </clipPath>
