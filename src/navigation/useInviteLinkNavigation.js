@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../hooks/useServices.js';
 import { showToast } from '../utils/toast.js';
+import { isInCall } from './isInCall.js';
 
 /** Opens a pending invite link: once as a preview while signed out, and once more from Home. */
 export function useInviteLinkNavigation({ navigationRef, stage }) {
@@ -18,15 +19,15 @@ export function useInviteLinkNavigation({ navigationRef, stage }) {
     }
     if (stage !== 'home') return undefined;
 
-    const isInCall = () =>
-      navigationRef.getRootState().routes.some(({ name }) => name === 'LiveViewing');
     function openInviteOutsideCall() {
-      if (isInCall() || inviteLinks.getState().pendingLink !== pendingLink) return;
+      if (isInCall(navigationRef) || inviteLinks.getState().pendingLink !== pendingLink) return;
       inviteLinks.clearPendingLink();
       navigationRef.navigate('Invite', { inviteId, token });
     }
 
-    if (isInCall()) showToast('Your invitation will open when you leave this viewing.');
+    if (isInCall(navigationRef)) {
+      showToast('Your invitation will open when you leave this viewing.');
+    }
     openInviteOutsideCall();
     return navigationRef.addListener('state', openInviteOutsideCall);
   }, [inviteLinks, navigationRef, pendingLink, stage]);

@@ -55,7 +55,7 @@ export const MessageBubble = memo(function MessageBubble({ message, isOwn, isFir
           )}
         </View>
         {sendState === 'refused' && (
-          <AppText variant="caption" style={styles.status}>
+          <AppText variant="caption" align="right" style={styles.status}>
             This person couldn’t receive your message.
           </AppText>
         )}

@@ -7,6 +7,7 @@ import {
   abuseReportSchema,
   RECENT_MESSAGE_COUNT,
 } from '../../../functions/domain/messages.js';
+import { AppText } from '../../components/common/AppText.js';
 import { Button } from '../../components/common/Button.js';
 import { Chip } from '../../components/common/Chip.js';
 import { Field } from '../../components/common/Field.js';
@@ -14,7 +15,7 @@ import { FormTextField } from '../../components/common/FormTextField.js';
 import { Sheet } from '../../components/common/Sheet.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useServices } from '../../hooks/useServices.js';
-import { spacing } from '../../theme/index.js';
+import { colors, spacing } from '../../theme/index.js';
 import { showToast } from '../../utils/toast.js';
 
 function ReasonField({ control }) {
@@ -53,7 +54,6 @@ export function ReportSheet({ isVisible, threadId, firstName, onClose }) {
     <Sheet
       isVisible={isVisible}
       title={`Report ${firstName}`}
-      subtitle={`Our support team gets your report and the last ${RECENT_MESSAGE_COUNT} messages. ${firstName} isn’t told.`}
       onClose={onClose}
       footer={
         <Button
@@ -63,6 +63,10 @@ export function ReportSheet({ isVisible, threadId, firstName, onClose }) {
         />
       }
     >
+      <AppText variant="label" color={colors.secondary}>
+        Our support team gets your report and the last {RECENT_MESSAGE_COUNT} messages. {firstName}{' '}
+        isn’t told.
+      </AppText>
       <ReasonField control={control} />
       <FormTextField
         control={control}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText.js';
 import { CountBadge } from '../../components/common/CountBadge.js';
 import { Icon } from '../../components/common/Icon.js';
-import { PressableArea } from '../../components/common/PressableArea.js';
+import { ListRow } from '../../components/common/ListRow.js';
 import { Avatar } from '../../components/users/Avatar.js';
 import { colors, radii, spacing } from '../../theme/index.js';
 import { formatDay, formatTime } from '../../utils/dates.js';
@@ -34,66 +34,57 @@ export const ThreadRow = memo(function ThreadRow({ row, isFirst, isLast, onOpen 
   ];
 
   return (
-    <PressableArea
+    <ListRow
       aria-label={labelParts.filter(Boolean).join(', ')}
+      leading={<Avatar person={member} size={48} />}
+      trailing={null}
       onPress={() => onOpen(thread)}
       style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
     >
-      <Avatar person={member} size={48} />
-      <View style={styles.text}>
-        <View style={styles.line}>
-          <AppText
-            weight="semibold"
-            color={colors.heading}
-            numberOfLines={1}
-            style={styles.flexible}
-          >
-            {member.displayName}
-          </AppText>
-          <AppText
-            variant="caption"
-            weight={isUnread ? 'semibold' : 'regular'}
-            color={isUnread ? colors.primary : colors.secondary}
-          >
-            {time}
-          </AppText>
-        </View>
-        <View style={styles.line}>
-          <Icon name="home-outline" size={15} color={colors.body} />
-          <AppText
-            variant="caption"
-            weight="medium"
-            color={colors.body}
-            numberOfLines={1}
-            style={styles.flexible}
-          >
-            {thread.property.title}
-          </AppText>
-        </View>
-        <View style={styles.line}>
-          {hasUndelivered && <Icon name="alert-circle-outline" size={15} color={colors.danger} />}
-          <AppText
-            variant="label"
-            weight={isUnread ? 'medium' : 'regular'}
-            color={hasUndelivered ? colors.danger : previewColor}
-            numberOfLines={1}
-            style={styles.flexible}
-          >
-            {preview}
-          </AppText>
-          <CountBadge count={unreadCount} fill={colors.primary} />
-        </View>
+      <View style={styles.line}>
+        <AppText weight="semibold" color={colors.heading} numberOfLines={1} style={styles.flexible}>
+          {member.displayName}
+        </AppText>
+        <AppText
+          variant="caption"
+          weight={isUnread ? 'semibold' : 'regular'}
+          color={isUnread ? colors.primary : colors.secondary}
+        >
+          {time}
+        </AppText>
       </View>
-    </PressableArea>
+      <View style={styles.line}>
+        <Icon name="home-outline" size={15} color={colors.body} />
+        <AppText
+          variant="caption"
+          weight="medium"
+          color={colors.body}
+          numberOfLines={1}
+          style={styles.flexible}
+        >
+          {thread.property.title}
+        </AppText>
+      </View>
+      <View style={styles.line}>
+        {hasUndelivered && <Icon name="alert-circle-outline" size={15} color={colors.danger} />}
+        <AppText
+          variant="label"
+          weight={isUnread ? 'medium' : 'regular'}
+          color={hasUndelivered ? colors.danger : previewColor}
+          numberOfLines={1}
+          style={styles.flexible}
+        >
+          {preview}
+        </AppText>
+        <CountBadge count={unreadCount} fill={colors.primary} />
+      </View>
+    </ListRow>
   );
 });
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
+    paddingHorizontal: spacing.md,
     borderWidth: 1,
     borderTopWidth: 0,
     borderColor: colors.cardBorder,
@@ -105,7 +96,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.card,
   },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  text: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: 1 },
   flexible: { flex: 1 },
 });

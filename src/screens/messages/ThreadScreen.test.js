@@ -76,7 +76,7 @@ test('shows a thread with a deleted user read-only, with the user’s own messag
   expect(screen.queryByLabelText('Your message')).toBeNull();
 });
 
-test('brings a deleted unsent message back on Undo', async () => {
+test('restores a deleted unsent message on Undo', async () => {
   const { outbox } = await renderThread();
   await act(() =>
     outbox.addRefused({

@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatRent } from '../../../functions/domain/rent.js';
 import { AppText } from '../../components/common/AppText.js';
 import { Icon } from '../../components/common/Icon.js';
-import { PressableArea } from '../../components/common/PressableArea.js';
+import { ListRow } from '../../components/common/ListRow.js';
 import { StoredImage } from '../../components/media/StoredImage.js';
 import { ReportFigures } from '../../components/reports/ReportFigures.js';
 import { colors, opacities, radii, spacing } from '../../theme/index.js';
@@ -24,44 +24,36 @@ export function ReportRow({ report, selection, onPress }) {
         role: 'checkbox',
         'aria-checked': selection.isSelected,
         disabled: selection.isDisabled,
+        trailing: <SelectionMark isSelected={selection.isSelected} />,
         onPress: selection.toggle,
       }
     : { onPress };
 
   return (
-    <PressableArea
+    <ListRow
       {...controlProps}
+      leading={<StoredImage storageKey={property.coverKey} style={styles.thumbnail} />}
       style={[
         styles.row,
         selection?.isSelected && styles.selected,
         selection?.isDisabled && styles.disabled,
       ]}
     >
-      <StoredImage storageKey={property.coverKey} style={styles.thumbnail} />
-      <View style={styles.text}>
-        <AppText weight="semibold" color={colors.heading} numberOfLines={2}>
-          {property.title}
-        </AppText>
-        <AppText variant="label" color={colors.secondary}>
-          {formatRent(property)} · {formatDay(report.viewedAt).replaceAll(' ', NO_BREAK_SPACE)}
-        </AppText>
-        <ReportFigures report={report} />
-      </View>
-      {selection ? (
-        <SelectionMark isSelected={selection.isSelected} />
-      ) : (
-        <Icon name="chevron-right" size={22} />
-      )}
-    </PressableArea>
+      <AppText weight="semibold" color={colors.heading} numberOfLines={2}>
+        {property.title}
+      </AppText>
+      <AppText variant="label" color={colors.secondary}>
+        {formatRent(property)} · {formatDay(report.viewedAt).replaceAll(' ', NO_BREAK_SPACE)}
+      </AppText>
+      <ReportFigures report={report} />
+    </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.md,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.cardBorder,
@@ -70,5 +62,4 @@ const styles = StyleSheet.create({
   selected: { borderColor: colors.primary, backgroundColor: colors.tint },
   disabled: { opacity: opacities.disabled },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.control },
-  text: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../../functions/domain/errors.js';
 import { renderScreen } from '../../../tests/support/renderScreen.js';
+import { pressButton } from '../../../tests/support/screenSteps.js';
 import { SettingsScreen } from './SettingsScreen.js';
 
 function renderSettings({ account, unsentCount = 0, permission = null, adapters } = {}) {
@@ -16,12 +17,8 @@ function renderSettings({ account, unsentCount = 0, permission = null, adapters 
   });
 }
 
-function pressButton(name) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
-
 describe('a notification switch', () => {
-  test('moves before the server has responded', async () => {
+  test('toggles before the server has responded', async () => {
     await renderSettings({ account: { setNotificationSetting: () => new Promise(() => {}) } });
 
     await userEvent.press(screen.getByRole('switch', { name: /Report ready/ }));
@@ -29,7 +26,7 @@ describe('a notification switch', () => {
     expect(screen.getByRole('switch', { name: /Report ready/ })).not.toBeChecked();
   });
 
-  test('moves back and says why when it cannot be saved', async () => {
+  test('reverts and shows the error when it cannot be saved', async () => {
     const setNotificationSetting = () => Promise.reject(new AppError('network', 'Offline'));
     await renderSettings({ account: { setNotificationSetting } });
 
@@ -40,7 +37,7 @@ describe('a notification switch', () => {
   });
 });
 
-test('offers the phone’s settings when notifications are denied for good', async () => {
+test('offers the phone’s settings when notifications are permanently denied', async () => {
   const openSystemSettings = jest.fn();
   const permission = { isGranted: false, canAskAgain: false };
   await renderSettings({ permission, adapters: { openSystemSettings } });
@@ -58,14 +55,14 @@ describe('Sign out', () => {
     return signOut;
   }
 
-  test('asks first when something is unsent', async () => {
+  test('asks for confirmation when something is unsent', async () => {
     const signOut = await pressSignOut(2);
 
     expect(screen.getByText(/2 items haven’t been sent/)).toBeOnTheScreen();
     expect(signOut).not.toHaveBeenCalled();
   });
 
-  test('goes ahead once confirmed', async () => {
+  test('signs out once confirmed', async () => {
     const signOut = await pressSignOut(2);
 
     await pressButton('Sign out anyway');
@@ -97,7 +94,7 @@ describe('Delete my data', () => {
     expect(deleteMyData).not.toHaveBeenCalled();
   });
 
-  test('forgets what was typed once it is closed', async () => {
+  test('resets its fields once it is closed', async () => {
     await openSheetAndType('DELETE');
 
     await pressButton('Close');
