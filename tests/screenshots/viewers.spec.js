@@ -57,11 +57,19 @@ test('floorplans', async ({ server, openPhone, allowFailedRequests }) => {
   await captureScreen(page, 'viewer-floorplan-pdf');
 });
 
-test('crop', async ({ server, openPhone }) => {
+test('crop', async ({ server, openPhone, allowFailedRequests }) => {
+  allowFailedRequests(/getMedia/);
   const page = await openFurnishedProperty({ server, openPhone });
   await page.getByRole('button', { name: 'Edit' }).click();
   await page.getByRole('button', { name: 'Options for photo 1' }).click();
+
+  await page.route('**/getMedia**', (route) => route.abort());
   await page.getByRole('button', { name: 'Crop or rotate' }).click();
+  await expect(page.getByText('This photo didn’t load')).toBeVisible();
+  await captureScreen(page, 'viewer-crop-failed');
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Retry' }).click();
   await page.getByRole('radio', { name: 'Square' }).click();
   await captureScreen(page, 'viewer-crop');
   await page.getByRole('button', { name: 'Rotate', exact: true }).click();

@@ -5,15 +5,11 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import { Platform } from 'react-native';
 import { AppError } from '../../../functions/domain/errors.js';
 import { PDF_MIME_TYPE } from '../../../functions/domain/media.js';
 
 // At quality 1 the picker copies the original instead of decoding every selected photo itself.
 const IMAGE_OPTIONS = { mediaTypes: ['images'], quality: 1 };
-
-// iOS resolves before its picker has slid away, and meanwhile refuses to present the crop screen.
-const DISMISSAL_DURATION_MS = Platform.OS === 'ios' ? 500 : 0;
 
 function pickFromLibrary({ maxCount }) {
   return launchImageLibraryAsync({
@@ -52,10 +48,8 @@ function throwPickerError(error) {
 
 /** Both methods resolve to `[{ uri, name }]`, which is empty when nothing was picked. */
 export const filePicker = {
-  async pickFiles({ source, ...options }) {
-    const result = await PICKERS[source](options).catch(throwPickerError);
-    await new Promise((resolve) => setTimeout(resolve, DISMISSAL_DURATION_MS));
-    return toPickedFiles(result);
+  pickFiles({ source, ...options }) {
+    return PICKERS[source](options).then(toPickedFiles, throwPickerError);
   },
 
   /** What the image picker returned after Android destroyed the activity that opened it. */

@@ -1,45 +1,32 @@
-import { useEffect, useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useTemporaryFile } from '../media/useTemporaryFile.js';
 import { useAction } from '../useAction.js';
 import { useServices } from '../useServices.js';
 
-/** State that holds a LocalFile, and removes the file once it is replaced or the screen closes. */
-function useLocalFileState(initialValue) {
-  const { localFiles } = useServices();
-  const [file, setFile] = useState(initialValue);
-  useEffect(() => {
-    if (!file) return undefined;
-    return () => {
-      localFiles.remove(file);
-    };
-  }, [file, localFiles]);
-  return [file, setFile];
-}
-
 /**
- * The unsaved profile photo. `avatarFile` is undefined while unchanged and null once removed.
- * `pickedFile` is the photo that is being cropped.
+ * The unsaved profile photo. `avatarFile` is undefined while unchanged and null once removed. It
+ * is a route parameter, which the AvatarCrop screen sets.
  */
 export function useAvatarDraft() {
-  const { mediaImporter } = useServices();
-  const [pickedFile, setPickedFile] = useLocalFileState(null);
-  const [avatarFile, setAvatarFile] = useLocalFileState(undefined);
+  const navigation = useNavigation();
+  const { mediaImporter, localFiles } = useServices();
+  const avatarFile = useRoute().params?.avatarFile;
+  useTemporaryFile(avatarFile);
 
   const pickAction = useAction(async (source) => {
     const { files, errors } = await mediaImporter.pickFiles({ source, kind: 'avatar' });
     if (errors.length > 0) throw errors[0];
-    setPickedFile(files[0] ?? null);
+    const [localFile] = files;
+    if (!localFile) return;
+    // The user can leave the screen while the image is being converted.
+    if (navigation.isFocused()) navigation.navigate('AvatarCrop', { localFile });
+    else await localFiles.remove(localFile);
   });
 
   return {
     avatarFile,
-    pickedFile,
     isImporting: pickAction.isPending,
     pickPhoto: pickAction.run,
-    removePhoto: () => setAvatarFile(null),
-    cancelCrop: () => setPickedFile(null),
-    finishCrop(croppedFile) {
-      setAvatarFile(croppedFile);
-      setPickedFile(null);
-    },
+    removePhoto: () => navigation.setParams({ avatarFile: null }),
   };
 }

@@ -4,7 +4,6 @@ import { ActionSheet } from '../../components/common/ActionSheet.js';
 import { Button } from '../../components/common/Button.js';
 import { Avatar } from '../../components/users/Avatar.js';
 import { spacing } from '../../theme/index.js';
-import { CropModal } from '../media/CropModal.js';
 
 /** `draft` comes from `useAvatarDraft`. */
 export function AvatarEditor({ profile, draft, disabled }) {
@@ -45,12 +44,6 @@ export function AvatarEditor({ profile, draft, disabled }) {
         title="Profile photo"
         actions={actions}
         onClose={() => setIsSheetVisible(false)}
-      />
-      <CropModal
-        localFile={draft.pickedFile}
-        aspectRatio={1}
-        onCancel={draft.cancelCrop}
-        onDone={draft.finishCrop}
       />
     </View>
   );

@@ -1,17 +1,19 @@
 import { AppError } from '../../../functions/domain/errors.js';
+import { PDF_MIME_TYPE } from '../../../functions/domain/media.js';
+import { FILE_EXTENSIONS } from './localFiles.js';
 
-/** Downloads each stored PDF once. A storage key's content never changes, so no copy goes stale. */
+/** Downloads each stored file once. A storage key's content never changes, so no copy goes stale. */
 export function createDocumentCache({ adapters: { fileSystem }, userId, network, mediaStore }) {
   const directory = `cache/${userId}`;
   const pendingLoads = new Map();
   let isCleared = false;
 
-  function getPath(storageKey) {
-    return `${directory}/${storageKey.replaceAll('/', '_')}.pdf`;
+  function getPath(storageKey, mimeType) {
+    return `${directory}/${storageKey.replaceAll('/', '_')}.${FILE_EXTENSIONS[mimeType]}`;
   }
 
-  async function loadFile(storageKey) {
-    const path = getPath(storageKey);
+  async function loadFile(storageKey, mimeType) {
+    const path = getPath(storageKey, mimeType);
     const cachedUri = await fileSystem.getUri(path);
     if (cachedUri) return cachedUri;
 
@@ -27,17 +29,17 @@ export function createDocumentCache({ adapters: { fileSystem }, userId, network,
 
   return {
     /** Resolves to a URI on this device. Concurrent calls for one key share a download. */
-    getFileUri(storageKey) {
+    getFileUri(storageKey, mimeType = PDF_MIME_TYPE) {
       if (!pendingLoads.has(storageKey)) {
-        const load = loadFile(storageKey).finally(() => pendingLoads.delete(storageKey));
+        const load = loadFile(storageKey, mimeType).finally(() => pendingLoads.delete(storageKey));
         pendingLoads.set(storageKey, load);
       }
       return pendingLoads.get(storageKey);
     },
 
-    /** Removes the device's copy, if it has one. */
+    /** Removes the device's copy of a PDF, if it has one. */
     removeFile(storageKey) {
-      return fileSystem.removeFile(getPath(storageKey));
+      return fileSystem.removeFile(getPath(storageKey, PDF_MIME_TYPE));
     },
 
     clearDeviceData() {

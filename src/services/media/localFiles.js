@@ -11,14 +11,18 @@ import { JPEG_MIME_TYPE, PDF_MIME_TYPE, PNG_MIME_TYPE } from '../../../functions
  * @property {number|null} height
  */
 
-const EXTENSIONS = { [JPEG_MIME_TYPE]: 'jpg', [PNG_MIME_TYPE]: 'png', [PDF_MIME_TYPE]: 'pdf' };
+export const FILE_EXTENSIONS = {
+  [JPEG_MIME_TYPE]: 'jpg',
+  [PNG_MIME_TYPE]: 'png',
+  [PDF_MIME_TYPE]: 'pdf',
+};
 
 export function createLocalFiles({ adapters: { fileSystem }, userId }) {
   const directory = `persistent/${userId}`;
   let isCleared = false;
 
   function getPath({ id, mimeType }) {
-    return `${directory}/${id}.${EXTENSIONS[mimeType]}`;
+    return `${directory}/${id}.${FILE_EXTENSIONS[mimeType]}`;
   }
 
   return {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
@@ -10,9 +11,7 @@ import { Card } from '../../../components/common/Card.js';
 import { StoredImage } from '../../../components/media/StoredImage.js';
 import { useMediaUrlPrefetch } from '../../../hooks/media/useMediaUrlPrefetch.js';
 import { useDraftItems } from '../../../hooks/properties/useDraftItems.js';
-import { usePhotoCrop } from '../../../hooks/properties/usePhotoCrop.js';
 import { sizes, spacing } from '../../../theme/index.js';
-import { CropModal } from '../../media/CropModal.js';
 import { listMoveActions, useItemSheet } from './itemSheets.js';
 import { MediaSection } from './MediaSection.js';
 import { DRAG_DELAY_MS, PhotoRow } from './PhotoRow.js';
@@ -33,8 +32,8 @@ export const PhotoSection = memo(function PhotoSection({
   importState,
   error,
 }) {
+  const navigation = useNavigation();
   const editor = useDraftItems({ propertyId, items }, 'photo');
-  const crop = usePhotoCrop(propertyId);
   const menu = useItemSheet();
   const roomSheet = useItemSheet();
   const [dragGesture] = useState(createDragGesture);
@@ -53,11 +52,11 @@ export const PhotoSection = memo(function PhotoSection({
       onPress: () => editor.moveItem(menu.item, 0),
     },
     ...listMoveActions(editor, menu),
-    // A pending save could commit, and close the editor, in the middle of the crop.
+    // A pending save could commit, and end the draft, in the middle of the crop.
     !isSaving && {
       label: 'Crop or rotate',
       icon: 'crop',
-      onPress: () => crop.openCrop(menu.item),
+      onPress: () => navigation.navigate('PhotoCrop', { propertyId, photo: menu.item }),
     },
     {
       label: 'Remove photo',
@@ -77,11 +76,7 @@ export const PhotoSection = memo(function PhotoSection({
               localFile={photos[0]?.localFile}
               style={styles.cover}
             />
-            <Badge
-              tone="overlay"
-              label={crop.isOpening ? 'Opening the photo…' : 'Cover photo'}
-              style={styles.coverBadge}
-            />
+            <Badge tone="overlay" label="Cover photo" style={styles.coverBadge} />
           </View>
           <NestedReorderableList
             data={photos}
@@ -116,7 +111,6 @@ export const PhotoSection = memo(function PhotoSection({
         onChoose={(roomTag) => editor.changeItem(roomSheet.item, { roomTag })}
         onClose={roomSheet.close}
       />
-      <CropModal localFile={crop.sourceFile} onCancel={crop.closeCrop} onDone={crop.applyCrop} />
     </>
   );
 });

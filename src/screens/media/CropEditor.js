@@ -1,13 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText.js';
 import { Button } from '../../components/common/Button.js';
 import { Chip } from '../../components/common/Chip.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Screen } from '../../components/common/Screen.js';
 import { ScreenHeader } from '../../components/common/ScreenHeader.js';
-import { ToastHost } from '../../components/common/ToastHost.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -23,8 +22,10 @@ const ASPECT_PRESETS = [
 ];
 const SELECTED_PRESET_TONE = { fill: colors.card, text: colors.navy };
 
-function CropEditor({ localFile, fixedAspectRatio, onCancel, onDone }) {
-  const { mediaImporter } = useServices();
+/** `onDone` receives a new LocalFile and closes the screen; `localFile` is untouched. */
+export function CropEditor({ localFile, fixedAspectRatio, onDone }) {
+  const navigation = useNavigation();
+  const { mediaImporter, localFiles } = useServices();
   const cropRef = useRef(null);
   const [stageSize, onLayout] = useLayoutSize();
   const [rotation, setRotation] = useState(0);
@@ -33,7 +34,9 @@ function CropEditor({ localFile, fixedAspectRatio, onCancel, onDone }) {
 
   const cropAction = useAction(async () => {
     const cropRect = cropRef.current.crop().crop;
-    await onDone(await mediaImporter.cropImage(localFile, { rotation, cropRect }));
+    const croppedFile = await mediaImporter.cropImage(localFile, { rotation, cropRect });
+    // The user can cancel while the image is being converted.
+    await (navigation.isFocused() ? onDone(croppedFile) : localFiles.remove(croppedFile));
   });
 
   const rotateButton = (
@@ -52,7 +55,12 @@ function CropEditor({ localFile, fixedAspectRatio, onCancel, onDone }) {
       header={<ScreenHeader isDark title="Crop photo" trailing={rotateButton} />}
       footer={
         <View style={styles.row}>
-          <Button label="Cancel" variant="onDark" onPress={onCancel} style={styles.flexible} />
+          <Button
+            label="Cancel"
+            variant="onDark"
+            onPress={navigation.goBack}
+            style={styles.flexible}
+          />
           <Button
             label="Done"
             isBusy={cropAction.isPending}
@@ -94,31 +102,6 @@ function CropEditor({ localFile, fixedAspectRatio, onCancel, onDone }) {
         )}
       </View>
     </Screen>
-  );
-}
-
-/** Open while `localFile` is set. `onDone` receives a new LocalFile; the original is untouched. */
-export function CropModal({ localFile, aspectRatio, onCancel, onDone }) {
-  if (!localFile) return null;
-
-  return (
-    <Modal
-      aria-label="Crop photo"
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onCancel}
-    >
-      <GestureHandlerRootView style={styles.flexible}>
-        <CropEditor
-          localFile={localFile}
-          fixedAspectRatio={aspectRatio}
-          onCancel={onCancel}
-          onDone={onDone}
-        />
-        <ToastHost />
-      </GestureHandlerRootView>
-    </Modal>
   );
 }
 
