@@ -16,7 +16,8 @@ async function sharePdf({ uri, fileName }) {
   try {
     const directory = getShareDirectory();
     directory.create({ idempotent: true });
-    const copy = new File(directory, fileName);
+    // `new File(directory, fileName)` leaves `[` and `]` unencoded, which Android cannot parse.
+    const copy = new File(directory.uri + encodeURIComponent(fileName));
     await new File(uri).copy(copy, { overwrite: true });
     await shareAsync(copy.uri, { mimeType: PDF_MIME_TYPE, UTI: 'com.adobe.pdf' });
   } catch (error) {
