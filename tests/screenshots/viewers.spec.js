@@ -5,7 +5,7 @@ import {
 } from '../../dev/seed/artwork/sampleMedia.js';
 import { SCENE_ROOM_TAGS } from '../../dev/seed/artwork/scenes.js';
 import { openOwnPropertyDetail } from '../fixtures/propertyDetail.js';
-import { captureScreen } from '../support/browser/captureScreen.js';
+import { captureScreen, captureWithText } from '../support/browser/captureScreen.js';
 import { expect, test } from '../support/browser/test.js';
 
 async function openFurnishedProperty(fixtures) {
@@ -17,7 +17,7 @@ async function openFurnishedProperty(fixtures) {
   );
   const floorplans = [
     { name: 'Tallow Mews.pdf', bytes: await getSampleFloorplanPdf() },
-    { name: 'Ground floor', bytes: await getSampleFloorplanImage() },
+    { name: 'Third floor', bytes: await getSampleFloorplanImage() },
   ];
   return (await openOwnPropertyDetail(fixtures, { photos, floorplans })).page;
 }
@@ -42,7 +42,7 @@ test('gallery', async ({ server, openPhone, allowFailedRequests }) => {
 test('floorplans', async ({ server, openPhone, allowFailedRequests }) => {
   allowFailedRequests(/getMedia/);
   const page = await openFurnishedProperty({ server, openPhone });
-  await page.getByRole('button', { name: 'Ground floor' }).click();
+  await page.getByRole('button', { name: 'Third floor' }).click();
   await captureScreen(page, 'viewer-floorplan-image');
   await page.getByRole('button', { name: 'Close' }).click();
 
@@ -63,8 +63,13 @@ test('crop', async ({ server, openPhone, allowFailedRequests }) => {
   await page.getByRole('button', { name: 'Edit' }).click();
   await page.getByRole('button', { name: 'Options for photo 1' }).click();
 
-  await page.route('**/getMedia**', (route) => route.abort());
+  const heldRoutes = [];
+  await page.route('**/getMedia**', (route) => heldRoutes.push(route));
   await page.getByRole('button', { name: 'Crop or rotate' }).click();
+  await captureWithText(page, 'Crop photo', 'viewer-crop-loading');
+
+  await page.route('**/getMedia**', (route) => route.abort());
+  await Promise.all(heldRoutes.map((route) => route.abort()));
   await expect(page.getByText('This photo didn’t load')).toBeVisible();
   await captureScreen(page, 'viewer-crop-failed');
 

@@ -70,7 +70,7 @@ export function CropEditor({ localFile, fixedAspectRatio, onDone }) {
         </View>
       }
     >
-      <View style={styles.stage} onLayout={onLayout}>
+      <View testID="crop-stage" style={styles.stage} onLayout={onLayout}>
         {stageSize && (
           <CropStage
             cropRef={cropRef}
@@ -86,7 +86,7 @@ export function CropEditor({ localFile, fixedAspectRatio, onDone }) {
           Pinch to zoom, drag to position
         </AppText>
         {!fixedAspectRatio && (
-          <View role="radiogroup" aria-label="Shape" style={styles.row}>
+          <View role="radiogroup" aria-label="Shape" style={styles.presets}>
             {ASPECT_PRESETS.map(({ label, ratio }) => (
               <Chip
                 key={label}
@@ -110,5 +110,6 @@ const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
   options: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
   row: { flexDirection: 'row', gap: spacing.sm },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   preset: { flexGrow: 1 },
 });

@@ -1,4 +1,5 @@
 import { fitWithinLongEdge, JPEG_QUALITY } from '../../../../functions/domain/media.js';
+import { getRotatedSize } from '../../../../src/utils/cropGeometry.js';
 
 /**
  * The phone adapter's interface on a canvas. expo-image-manipulator's browser build resamples in
@@ -6,10 +7,7 @@ import { fitWithinLongEdge, JPEG_QUALITY } from '../../../../functions/domain/me
  */
 export async function convertImage({ uri, rotation = 0, cropRect, longEdgePx, mimeType }) {
   const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
-  const rotatedSize =
-    rotation % 180 === 0
-      ? { width: bitmap.width, height: bitmap.height }
-      : { width: bitmap.height, height: bitmap.width };
+  const rotatedSize = getRotatedSize(bitmap, rotation);
   const rect = cropRect ?? { originX: 0, originY: 0, ...rotatedSize };
   const { width, height } = fitWithinLongEdge(rect, longEdgePx);
 
