@@ -1,5 +1,3 @@
-export { brandColors } from '../../domain/brand.js';
-
 export const BRAND_FONT_FAMILY =
   "Inter, -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif";
 

@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
-import { BRAND_FONT_FAMILY, brandColors as colors } from '../../mail/brand.js';
+import { brandColors as colors } from '../../../domain/brand.js';
+import { BRAND_FONT_FAMILY } from '../../mail/brand.js';
 
 const STYLE_SHEET = `
 * { box-sizing: border-box; margin: 0; }
