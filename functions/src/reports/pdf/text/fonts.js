@@ -9,6 +9,25 @@ const IGNORABLE_CHARACTERS = /\p{Default_Ignorable_Code_Point}/gu;
 
 const PRIMARY_FAMILY = { packageName: 'inter', name: 'Inter', pattern: /./u };
 
+/** Unicode scripts whose Noto Sans family has the same name. */
+const NOTO_SCRIPTS = [
+  // First, for the punctuation that the Indic scripts share.
+  'Devanagari',
+  'Armenian',
+  'Bengali',
+  'Ethiopic',
+  'Georgian',
+  'Gujarati',
+  'Gurmukhi',
+  'Hebrew',
+  'Kannada',
+  'Malayalam',
+  'Sinhala',
+  'Tamil',
+  'Telugu',
+  'Thai',
+];
+
 /** In order of preference. A font file is opened only for a grapheme that matches its `pattern`. */
 const FONT_FAMILIES = [
   { packageName: 'noto-emoji', name: 'NotoEmoji', pattern: /\p{Emoji_Presentation}|\uFE0F/u },
@@ -18,13 +37,11 @@ const FONT_FAMILIES = [
     name: 'NotoSansArabic',
     pattern: /[\p{scx=Arabic}\uFD3E\uFD3F]/u,
   },
-  { packageName: 'noto-sans-hebrew', name: 'NotoSansHebrew', pattern: /\p{scx=Hebrew}/u },
-  {
-    packageName: 'noto-sans-devanagari',
-    name: 'NotoSansDevanagari',
-    pattern: /\p{scx=Devanagari}/u,
-  },
-  { packageName: 'noto-sans-thai', name: 'NotoSansThai', pattern: /\p{scx=Thai}/u },
+  ...NOTO_SCRIPTS.map((script) => ({
+    packageName: `noto-sans-${script.toLowerCase()}`,
+    name: `NotoSans${script}`,
+    pattern: new RegExp(`\\p{scx=${script}}`, 'u'),
+  })),
   { packageName: 'noto-sans-kr', name: 'NotoSansKR', pattern: /\p{sc=Hangul}/u },
   { packageName: 'noto-emoji', name: 'NotoEmoji', pattern: /\p{Emoji}/u },
   {
