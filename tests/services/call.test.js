@@ -25,10 +25,9 @@ async function joinCall(user, viewing) {
 
 async function startCallWithTenant() {
   const { host: hostUser, tenants, viewing } = await createCallViewing(context);
-  const [host, tenant] = await Promise.all([
-    joinCall(hostUser, viewing),
-    joinCall(tenants[0], viewing),
-  ]);
+  // In turn, because the emulator can lose a commit that coincides with a new listener.
+  const host = await joinCall(hostUser, viewing);
+  const tenant = await joinCall(tenants[0], viewing);
   await host.waitForState((state) => state.participants[0]?.linkStatus === 'connected');
   await tenant.waitForState((state) => state.participants[0]?.videoStream);
   return { viewing, host, tenant };
