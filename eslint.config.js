@@ -18,6 +18,13 @@ const ALLOWED_IMPORTS = {
   navigation: ['screens', 'hooks', 'components', 'theme', 'config', 'utils'],
 };
 
+/** Tests run on V8, so they would pass with these. */
+const MISSING_ON_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+];
+
 const importZones = [
   ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowedDirectories]) => ({
     target: `src/${directory}`,
@@ -88,6 +95,17 @@ export default defineConfig([
     ['firebase', 'firebase/*'],
     'Only services call Firebase.',
   ),
+  {
+    files: ['index.js', 'src/**', 'functions/domain/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_ON_HERMES.map((member) => ({ ...member, message: 'Hermes lacks it.' })),
+        { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+      ],
+    },
+  },
   { files: TEST_FILES, rules: { 'max-lines': 'off' } },
   // Playwright reads a fixture's dependencies from its destructuring pattern, even an empty one.
   { files: ['tests/support/browser/test.js'], rules: { 'no-empty-pattern': 'off' } },
