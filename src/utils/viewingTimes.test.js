@@ -26,6 +26,13 @@ test.each([
   expect(getDefaultStartTime(parseLocalTime(now))).toBe(parseLocalTime(expected));
 });
 
+// Kathmandu is at UTC+5:45, which no machine that runs this test is expected to use.
+test('shows the host’s time when their zone differs from the device’s', () => {
+  const viewing = { startsAt: Date.parse('2027-01-14T12:30:00Z'), timeZone: 'Asia/Kathmandu' };
+
+  expect(formatHostTime(viewing)).toBe('18:15 Kathmandu time (GMT+5:45)');
+});
+
 test.each([
   ['the device’s own', Intl.DateTimeFormat().resolvedOptions().timeZone],
   ['unknown to the device', 'Mars/Olympus'],

@@ -43,6 +43,7 @@ export function createOutboxHarness() {
     documents: new Map(),
 
     setOnline: (isOnline) => network.setState({ isOnline }),
+    listDocumentIds: () => [...harness.documents.keys()],
     listStatuses: () => harness.outbox.getState().entries.map((entry) => entry.status),
 
     /** Kills the app, dropping storage writes that have not happened, and launches it again. */

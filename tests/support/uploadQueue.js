@@ -8,7 +8,7 @@ export function createLocalFile(id) {
   return { id, name: 'a.jpg', mimeType: 'image/jpeg', sizeBytes: 400_155, width: 4, height: 3 };
 }
 
-/** Runs an upload queue on in-memory storage, with controls for the device around it. */
+/** Runs an upload queue on in-memory storage and a fake `mediaStore`, with device controls. */
 export function startUploadQueue(mediaStore) {
   const storageEntries = new Map();
   const network = createStore(() => ({ isOnline: true, connectionCount: 0 }));
@@ -25,6 +25,7 @@ export function startUploadQueue(mediaStore) {
 
   return {
     queue: launchQueue(),
+    listStoredKeys: () => [...mediaStore.files.keys()],
 
     restart() {
       asyncStorage.close();

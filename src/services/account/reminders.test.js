@@ -39,7 +39,7 @@ function startService(localNotifications = createFakeLocalNotifications()) {
     setViewings: (viewings) => setData(viewingQuery, viewings),
     setIsEnabled: (isEnabled) =>
       setData(profileQuery, { notificationSettings: { reminders: isEnabled } }),
-    returnToApp() {
+    moveToForeground() {
       device.controls.setForeground(true);
       return flushPromises();
     },
@@ -137,25 +137,25 @@ test('asks for permission at the first viewing, and then schedules it', async ()
 });
 
 test('does not ask again after a refusal, even where the system would allow it', async () => {
-  const { setViewings, setPermission, returnToApp, getRequestCount } = startService(
+  const { setViewings, setPermission, moveToForeground, getRequestCount } = startService(
     createFakeLocalNotifications({ isGranted: false, isGrantedOnRequest: false }),
   );
   await setViewings([VIEWING]);
 
   setPermission({ isGranted: false, canAskAgain: true });
-  await returnToApp();
+  await moveToForeground();
 
   expect(getRequestCount()).toBe(1);
 });
 
 test('schedules on return from allowing notifications in the system’s settings', async () => {
-  const { setViewings, setPermission, returnToApp, listScheduled } = startService(
+  const { setViewings, setPermission, moveToForeground, listScheduled } = startService(
     createFakeLocalNotifications({ isGranted: false, isGrantedOnRequest: false }),
   );
   await setViewings([VIEWING]);
 
   setPermission({ isGranted: true, canAskAgain: true });
-  await returnToApp();
+  await moveToForeground();
 
   expect(listScheduled()).toHaveLength(1);
 });

@@ -37,7 +37,7 @@ async function subscribeToFixture(options) {
   return fixture;
 }
 
-test('shows the cached data before the server answers', async () => {
+test('shows the cached data before the first snapshot', async () => {
   const { liveQuery } = await subscribeToFixture({ cachedData: ['loft'] });
   expect(liveQuery.getState()).toMatchObject({
     status: 'ready',
@@ -71,7 +71,7 @@ test('does not replace server data with a cache read that finishes later', async
   expect(liveQuery.getState().data).toEqual(['cottage']);
 });
 
-test('forgets the cached data when access is denied', async () => {
+test('removes the cached data when access is denied', async () => {
   const { entries, emitError } = await subscribeToFixture({ cachedData: ['loft'] });
   emitError({ code: 'permission-denied', message: 'denied' });
   expect(entries.has('list')).toBe(false);
@@ -83,8 +83,16 @@ test('shares one listener between subscribers', async () => {
   expect(listen).toHaveBeenCalledTimes(1);
 });
 
+test('keeps listening while one subscriber remains', async () => {
+  const { liveQuery, unsubscribe } = await subscribeToFixture();
+  const removeSecondSubscriber = liveQuery.subscribe(() => {});
+  removeSecondSubscriber();
+  expect(unsubscribe).not.toHaveBeenCalled();
+});
+
 test('stops listening when the last subscriber leaves', () => {
   const { liveQuery, unsubscribe } = createFixture();
-  liveQuery.subscribe(() => {})();
+  const removeSubscriber = liveQuery.subscribe(() => {});
+  removeSubscriber();
   expect(unsubscribe).toHaveBeenCalledTimes(1);
 });

@@ -53,7 +53,7 @@ async function pickFile(bytes, { name = 'kitchen.jpg', ...options } = {}) {
   return { file: files[0], message: messages[0] };
 }
 
-const readFile = async (file) => adapters.fileSystem.readBytes(await localFiles.getUri(file));
+const readLocalFile = async (file) => adapters.fileSystem.readBytes(await localFiles.getUri(file));
 const listNames = (files) => files.map(({ name }) => name);
 
 beforeEach(async () => {
@@ -70,10 +70,10 @@ describe('conversion', () => {
     const bytes = await createOrientedJpegBytes({ orientation: 6, width: 3000, height: 4000 });
     const { file } = await pickFile(bytes);
     expect(file).toMatchObject({ mimeType: 'image/jpeg', width: 1536, height: 2048 });
-    expect(await readCornerColors(await readFile(file))).toEqual(UPRIGHT_CORNERS);
+    expect(await readCornerColors(await readLocalFile(file))).toEqual(UPRIGHT_CORNERS);
   });
 
-  test('asks the device for a JPEG of a HEIC photo that is named .jpg', async () => {
+  test('converts a HEIC photo that is named .jpg to a JPEG', async () => {
     const uri = await adapters.fileSystem.writeTemporaryFile(jpegBytes);
     adapters.convertImage = jest.fn(async () => ({ uri, width: 640, height: 480 }));
     launchImporter();
@@ -81,7 +81,7 @@ describe('conversion', () => {
     const { file } = await pickFile(createHeicHeaderBytes());
 
     expect(adapters.convertImage.mock.lastCall[0].mimeType).toBe('image/jpeg');
-    expect(await readFile(file)).toEqual(jpegBytes);
+    expect(await readLocalFile(file)).toEqual(jpegBytes);
   });
 
   test('names the format on a device without a HEIC decoder', async () => {
@@ -93,7 +93,7 @@ describe('conversion', () => {
     const { file } = await pickFile(await createTransparentImageBytes(format), {
       kind: 'floorplan',
     });
-    expect(await sharp(await readFile(file)).metadata()).toMatchObject({ hasAlpha: true });
+    expect(await sharp(await readLocalFile(file)).metadata()).toMatchObject({ hasAlpha: true });
   });
 
   test('converts twenty images one at a time', async () => {
@@ -171,13 +171,18 @@ describe('cropImage', () => {
     const cropRect = { originX: 0, originY: 300, width: 1200, height: 1200 };
     const file = await importer.cropImage(await pickPortrait(), { cropRect });
     expect(file).toMatchObject({ width: 1200, height: 1200 });
-    expect(await readCornerColors(await readFile(file))).toEqual(UPRIGHT_CORNERS);
+    expect(await readCornerColors(await readLocalFile(file))).toEqual(UPRIGHT_CORNERS);
   });
 
   test('rotates clockwise before it crops', async () => {
     const cropRect = { originX: 0, originY: 0, width: 1800, height: 600 };
     const file = await importer.cropImage(await pickPortrait(), { rotation: 90, cropRect });
-    expect(await readCornerColors(await readFile(file))).toEqual(['blue', 'red', 'blue', 'red']);
+    expect(await readCornerColors(await readLocalFile(file))).toEqual([
+      'blue',
+      'red',
+      'blue',
+      'red',
+    ]);
   });
 
   test('keeps a square crop square when rounding pushed it past the edge', async () => {
@@ -206,7 +211,8 @@ describe('after the app is killed', () => {
     const files = [];
     return new Promise((resolve) => {
       function onFile(file) {
-        if (files.push(file) < 2) return null;
+        files.push(file);
+        if (files.length === 1) return null;
         resolve(files);
         return createPendingPromise();
       }
@@ -231,7 +237,7 @@ describe('after the app is killed', () => {
     expect(files).toMatchObject([{ name: '1.jpg', id: interruptedFile.id }, { name: '2.jpg' }]);
   });
 
-  test('resumes an import once when asked twice at the same time', async () => {
+  test('imports each file once when resumed twice concurrently', async () => {
     await killAtSecondFile();
     const results = await Promise.all([1, 2].map(() => importer.resumeImport({ requestId })));
     expect(listNames(results.flatMap(({ files }) => files))).toEqual(['1.jpg', '2.jpg']);

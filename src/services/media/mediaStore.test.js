@@ -1,4 +1,5 @@
-import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import { advanceTime } from '../../../tests/support/fakeTimers.js';
 import { createLocalFile } from '../../../tests/support/uploadQueue.js';
 import { createMediaStore } from './mediaStore.js';
 
@@ -22,7 +23,6 @@ function startUpload(uploadFile, { uri = 'file:///f.jpg', signal } = {}) {
 const createUnresponsiveUpload = () => jest.fn(() => new Promise(() => {}));
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 test.each([
   ['a refusal', 400, '{"error":{"details":{"code":"file-too-large"}}}', 'file-too-large'],
@@ -44,7 +44,7 @@ test('aborts the transfer after a minute without progress or a response', async 
   const uploadFile = createUnresponsiveUpload();
   const result = startUpload(uploadFile);
 
-  await jest.advanceTimersByTimeAsync(60_000);
+  await advanceTime(60_000);
 
   expect(await result).toBe('upload-timeout');
   expect(uploadFile.mock.lastCall[0].signal.aborted).toBe(true);
@@ -57,7 +57,7 @@ test('does not time out a slow transfer that makes progress', async () => {
     return { status: 200, body: '{"result":{}}' };
   });
 
-  await jest.advanceTimersByTimeAsync(100_000);
+  await advanceTime(100_000);
 
   expect(await result).toBe('uploaded');
 });
@@ -66,7 +66,7 @@ test('aborts the transfer when the caller’s signal aborts', async () => {
   const controller = new AbortController();
   const uploadFile = createUnresponsiveUpload();
   const result = startUpload(uploadFile, { signal: controller.signal });
-  await jest.advanceTimersByTimeAsync(0);
+  await advanceTime();
 
   controller.abort();
 

@@ -1,10 +1,12 @@
-import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { beforeEach, expect, jest, test } from '@jest/globals';
 import fc from 'fast-check';
 import { createFakeMediaStore } from '../../../dev/fakes/fakeMediaStore.js';
+import { advanceTime } from '../../../tests/support/fakeTimers.js';
 import { createLocalFile, startUploadQueue } from '../../../tests/support/uploadQueue.js';
 
 const RUN_OPTIONS = { seed: 20_270_110, numRuns: 300 };
-const TEST_TIMEOUT_MS = 60_000;
+
+jest.setTimeout(60_000);
 
 const createStep = (type, fields) => fc.record({ type: fc.constant(type), ...fields });
 const storageKey = fc.constantFrom('a', 'b', 'c', 'd', 'e', 'f');
@@ -28,10 +30,11 @@ const stepsArbitrary = fc.array(
 );
 
 /**
- * Runs `steps`, calling `onStep` after each, and then lets the queue finish on a healthy network.
- * `expectedKeys` are the keys enqueued and not cancelled since, in order.
+ * Runs `steps`, calling `onStep(uploads, storedKeys)` after each, and then lets the queue finish on
+ * a healthy network. `expectedKeys` are the keys enqueued and not cancelled since, in order.
  */
-async function runScenario(steps, { mediaStore = createFakeMediaStore(), onStep } = {}) {
+async function runScenario(steps, onStep) {
+  const mediaStore = createFakeMediaStore();
   const app = startUploadQueue(mediaStore);
   const expectedKeys = new Set();
   const actions = {
@@ -46,11 +49,11 @@ async function runScenario(steps, { mediaStore = createFakeMediaStore(), onStep 
     retry: (step) => app.queue.retry(step.storageKey),
     setOnline: (step) => app.setOnline(step.isOnline),
     setBehavior: (step) => mediaStore.setBehavior(step),
-    advanceTime: (step) => jest.advanceTimersByTimeAsync(step.durationMs),
+    advanceTime: (step) => advanceTime(step.durationMs),
     async restart() {
       // A request that already reached the server completes long before an app can relaunch.
       app.queue.stop();
-      await jest.advanceTimersByTimeAsync(1000);
+      await advanceTime(1000);
       app.restart();
     },
   };
@@ -58,44 +61,50 @@ async function runScenario(steps, { mediaStore = createFakeMediaStore(), onStep 
 
   for (const step of steps) {
     await actions[step.type](step);
-    onStep?.(listUploads());
+    onStep?.(listUploads(), app.listStoredKeys());
   }
 
   mediaStore.setBehavior({});
-  await jest.advanceTimersByTimeAsync(1000);
+  await advanceTime(1000);
   app.setOnline(true);
-  await jest.advanceTimersByTimeAsync(1000);
+  await advanceTime(1000);
   app.queue.stop();
-  return { expectedKeys: [...expectedKeys], uploads: listUploads(), mediaStore };
+  return {
+    expectedKeys: [...expectedKeys],
+    uploads: listUploads(),
+    storedKeys: app.listStoredKeys(),
+  };
 }
 
-function checkProperty(name, verifyScenario) {
-  const property = fc.asyncProperty(stepsArbitrary, verifyScenario);
-  test(name, () => fc.assert(property, RUN_OPTIONS), TEST_TIMEOUT_MS);
+function checkScenarios(checkSteps) {
+  return fc.assert(fc.asyncProperty(stepsArbitrary, checkSteps), RUN_OPTIONS);
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
-checkProperty('the server ends with exactly the files that were not cancelled', async (steps) => {
-  const { expectedKeys, mediaStore } = await runScenario(steps);
-  expect(new Set(mediaStore.files.keys())).toEqual(new Set(expectedKeys));
-});
+test('the server ends with exactly the files that were not cancelled', () =>
+  checkScenarios(async (steps) => {
+    const { expectedKeys, storedKeys } = await runScenario(steps);
 
-checkProperty('every entry ends uploaded, once, in the order of enqueue', async (steps) => {
-  const { expectedKeys, uploads } = await runScenario(steps);
-  expect(uploads.map((upload) => [upload.storageKey, upload.status])).toEqual(
-    expectedKeys.map((key) => [key, 'uploaded']),
-  );
-});
+    expect(new Set(storedKeys)).toEqual(new Set(expectedKeys));
+  }));
 
-checkProperty('an entry is never shown as uploaded while its file is missing', async (steps) => {
-  const mediaStore = createFakeMediaStore();
-  await runScenario(steps, {
-    mediaStore,
-    onStep(uploads) {
-      const isMissing = (upload) => !mediaStore.files.has(upload.storageKey);
-      expect(uploads.filter(({ status }) => status === 'uploaded').filter(isMissing)).toEqual([]);
-    },
-  });
-});
+test('every entry ends uploaded, once, in the order of enqueue', () =>
+  checkScenarios(async (steps) => {
+    const { expectedKeys, uploads } = await runScenario(steps);
+
+    expect(uploads.map((upload) => [upload.storageKey, upload.status])).toEqual(
+      expectedKeys.map((key) => [key, 'uploaded']),
+    );
+  }));
+
+test('an entry is never shown as uploaded while its file is missing', () =>
+  checkScenarios(async (steps) => {
+    await runScenario(steps, (uploads, storedKeys) => {
+      const uploadedKeys = uploads
+        .filter((upload) => upload.status === 'uploaded')
+        .map((upload) => upload.storageKey);
+
+      expect(storedKeys).toEqual(expect.arrayContaining(uploadedKeys));
+    });
+  }));

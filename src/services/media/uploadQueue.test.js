@@ -1,15 +1,14 @@
-import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { createFakeMediaStore } from '../../../dev/fakes/fakeMediaStore.js';
 import { UPLOAD_RENEWAL_AGE_MS } from '../../../functions/domain/media.js';
+import { advanceTime } from '../../../tests/support/fakeTimers.js';
 import { createLocalFile, startUploadQueue } from '../../../tests/support/uploadQueue.js';
 
 let mediaStore;
 let app;
 
-const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 const getUpload = (storageKey) => app.queue.getState().uploads[storageKey];
 const listStatuses = () => Object.values(app.queue.getState().uploads).map(({ status }) => status);
-const listStoredKeys = () => [...mediaStore.files.keys()];
 
 async function enqueueFiles(...storageKeys) {
   for (const storageKey of storageKeys) {
@@ -23,7 +22,6 @@ beforeEach(() => {
   mediaStore = createFakeMediaStore();
   app = startUploadQueue(mediaStore);
 });
-afterEach(() => jest.useRealTimers());
 
 describe('uploading', () => {
   test('keeps the result of the server', async () => {
@@ -45,7 +43,7 @@ describe('uploading', () => {
 
   test('counts the files that have not arrived as unsent', async () => {
     await enqueueFiles('a');
-    await app.setOnline(false);
+    app.setOnline(false);
     await enqueueFiles('b', 'c');
     expect(app.queue.unsent.getState()).toEqual({ count: 2 });
   });
@@ -54,7 +52,7 @@ describe('uploading', () => {
     await enqueueFiles('a');
     await app.queue.release('a');
     expect(listStatuses()).toEqual([]);
-    expect(listStoredKeys()).toEqual(['a']);
+    expect(app.listStoredKeys()).toEqual(['a']);
   });
 });
 
@@ -67,23 +65,19 @@ describe('progress', () => {
   });
 
   test('stops at 100% when more bytes are reported than the file has', async () => {
-    jest.spyOn(mediaStore, 'put').mockImplementation(async (storageKey, file, onProgress) => {
+    jest.spyOn(mediaStore, 'put').mockImplementation((storageKey, file, onProgress) => {
       onProgress({ bytesSent: 712_704, totalBytes: 400_155 });
-      throw new Error('HTTP 500');
+      return new Promise(() => {});
     });
     await enqueueFiles('a');
-    expect(getUpload('a')).toMatchObject({
-      progress: 1,
-      status: 'failed',
-      error: { isPermanent: false },
-    });
+    expect(getUpload('a')).toMatchObject({ status: 'uploading', progress: 1 });
   });
 
   test.each([
     [4999, 0],
     [5000, null],
     [8000, 0.25],
-  ])('at %i ms, with a first event at 8 s, is %p', async (elapsedMs, expectedProgress) => {
+  ])('at %i ms is %p when the first event comes at 8 s', async (elapsedMs, expectedProgress) => {
     mediaStore.setBehavior({ durationMs: 32_000 });
     await enqueueFiles('a');
     await advanceTime(elapsedMs);
@@ -97,6 +91,12 @@ describe('failures', () => {
     await enqueueFiles('a');
     mediaStore.setBehavior({});
   }
+
+  test('can be retried when their cause is unknown', async () => {
+    jest.spyOn(mediaStore, 'put').mockRejectedValue(new Error('HTTP 500'));
+    await enqueueFiles('a');
+    expect(getUpload('a')).toMatchObject({ status: 'failed', error: { isPermanent: false } });
+  });
 
   test('do not stop the other files', async () => {
     await failUpload('unavailable');
@@ -152,14 +152,14 @@ describe('interruptions', () => {
   test('a restart resumes the upload', async () => {
     app.restart();
     await advanceTime(1000);
-    expect(listStoredKeys()).toEqual(['a']);
+    expect(app.listStoredKeys()).toEqual(['a']);
   });
 
   test('cancelling stops the upload', async () => {
     await app.queue.cancel('a');
     await advanceTime(5000);
     expect(listStatuses()).toEqual([]);
-    expect(listStoredKeys()).toEqual([]);
+    expect(app.listStoredKeys()).toEqual([]);
   });
 });
 
@@ -179,7 +179,7 @@ describe('a finished upload', () => {
     await advanceTime(UPLOAD_RENEWAL_AGE_MS + 1);
     app.restart();
     await advanceTime();
-    expect(listStoredKeys()).toEqual(['a']);
+    expect(app.listStoredKeys()).toEqual(['a']);
   });
 
   test('is removed from the server when cancelled offline before a restart', async () => {
@@ -188,7 +188,7 @@ describe('a finished upload', () => {
     app.restart();
     app.setOnline(true);
     await advanceTime();
-    expect(listStoredKeys()).toEqual([]);
+    expect(app.listStoredKeys()).toEqual([]);
   });
 
   test('is stored again when enqueued while its removal is in flight', async () => {
@@ -197,6 +197,6 @@ describe('a finished upload', () => {
     mediaStore.setBehavior({});
     await enqueueFiles('a');
     await advanceTime(1000);
-    expect(listStoredKeys()).toEqual(['a']);
+    expect(app.listStoredKeys()).toEqual(['a']);
   });
 });

@@ -6,7 +6,7 @@ import { MINUTE_MS } from '../../../functions/domain/time.js';
 const BATCH_DELAY_MS = 25;
 // A signature is valid for at least an hour. Elapsed time is used because the device clock may
 // disagree with the server's.
-export const SIGNATURE_REUSE_MS = 50 * MINUTE_MS;
+const SIGNATURE_REUSE_MS = 50 * MINUTE_MS;
 
 /** Collects the keys that a screen asks for into one `signMediaUrls` call, and reuses the results. */
 export function createUrlSigner({ config, callFunction }) {

@@ -1,6 +1,8 @@
-import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { beforeEach, expect, jest, test } from '@jest/globals';
 import { getThumbnailKey } from '../../../functions/domain/storageKeys.js';
-import { createUrlSigner, SIGNATURE_REUSE_MS } from './urlSigner.js';
+import { MINUTE_MS } from '../../../functions/domain/time.js';
+import { advanceTime } from '../../../tests/support/fakeTimers.js';
+import { createUrlSigner } from './urlSigner.js';
 
 const getKey = (fileId) => `users/u/avatar/${fileId}`;
 const DENIED_KEY = getKey('denied');
@@ -11,7 +13,7 @@ let signer;
 /** Resolves to the URL or the error code of each key. */
 async function requestUrls(objectKeys) {
   const results = objectKeys.map((key) => signer.getUrl(key).catch((error) => error.code));
-  await jest.advanceTimersByTimeAsync(100);
+  await advanceTime(100);
   return Promise.all(results);
 }
 
@@ -29,7 +31,6 @@ beforeEach(() => {
   });
   signer = createUrlSigner({ config: { functionsUrl: 'https://functions.invalid' }, callFunction });
 });
-afterEach(() => jest.useRealTimers());
 
 test.each([
   [300, [300]],
@@ -50,11 +51,11 @@ test('uses one signature for a file and its thumbnail', async () => {
 });
 
 test.each([
-  ['reuses a recent signature', 0, 1],
-  ['renews a signature before it expires', SIGNATURE_REUSE_MS, 2],
+  ['reuses a signature for 49 minutes', 49 * MINUTE_MS, 1],
+  ['renews a signature after 50 minutes, before it expires', 50 * MINUTE_MS, 2],
 ])('%s', async (_, elapsedMs, expectedCallCount) => {
   await requestUrls([getKey('a')]);
-  await jest.advanceTimersByTimeAsync(elapsedMs);
+  await advanceTime(elapsedMs);
   await requestUrls([getKey('a')]);
   expect(callFunction).toHaveBeenCalledTimes(expectedCallCount);
 });
@@ -69,7 +70,7 @@ test.each([
   ]);
 });
 
-test('asks again after a failed request', async () => {
+test('does not cache a failed request', async () => {
   callFunction.mockRejectedValueOnce(new Error('No connection'));
   await requestUrls([getKey('a')]);
   expect(await requestUrls([getKey('a')])).toEqual([expect.stringContaining('signature=s')]);

@@ -1,20 +1,15 @@
 import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { advanceTime } from '../../../tests/support/fakeTimers.js';
 import { buildMessageWrite, createOutboxHarness } from '../../../tests/support/outboxHarness.js';
 
-const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 let harness;
-
-const listDocumentIds = () => [...harness.documents.keys()];
 
 beforeEach(() => {
   jest.useFakeTimers();
   harness = createOutboxHarness();
 });
 
-afterEach(() => {
-  jest.useRealTimers();
-  jest.restoreAllMocks();
-});
+afterEach(() => jest.restoreAllMocks());
 
 test('makes no attempt while offline', async () => {
   harness.setOnline(false);
@@ -27,7 +22,7 @@ test('makes no attempt while offline', async () => {
 });
 
 test.each(['fail', 'loseRequest'])(
-  'outlasts 10 s of a network that reports online (%s)',
+  'sends an entry after a 10 s outage that the device does not detect (%s)',
   async (serverBehavior) => {
     harness.serverBehavior = serverBehavior;
     await harness.outbox.enqueue(buildMessageWrite('a'));
@@ -41,12 +36,12 @@ test.each(['fail', 'loseRequest'])(
 );
 
 test.each(['fail', 'loseRequest'])(
-  'keeps sending through a network that flaps ten times (%s)',
+  'does not mark an entry failed across ten short connections (%s)',
   async (serverBehavior) => {
     harness.serverBehavior = serverBehavior;
     await harness.outbox.enqueue(buildMessageWrite('a'));
 
-    for (let flapCount = 0; flapCount < 10; flapCount += 1) {
+    for (let connectionIndex = 0; connectionIndex < 10; connectionIndex += 1) {
       harness.setOnline(false);
       await advanceTime(1000);
       harness.setOnline(true);
@@ -87,7 +82,7 @@ test('sends an entry again after being killed during its request', async () => {
   harness.restart();
   await advanceTime();
 
-  expect(listDocumentIds()).toEqual(['a']);
+  expect(harness.listDocumentIds()).toEqual(['a']);
 });
 
 test('keeps earlier entries after being killed during a storage write', async () => {
@@ -101,7 +96,7 @@ test('keeps earlier entries after being killed during a storage write', async ()
   harness.setOnline(true);
   await advanceTime();
 
-  expect(listDocumentIds()).toEqual(['a']);
+  expect(harness.listDocumentIds()).toEqual(['a']);
 });
 
 test('queues a write made during start-up behind the restored entries', async () => {
@@ -113,7 +108,7 @@ test('queues a write made during start-up behind the restored entries', async ()
   harness.setOnline(true);
   await advanceTime();
 
-  expect(listDocumentIds()).toEqual(['a', 'b']);
+  expect(harness.listDocumentIds()).toEqual(['a', 'b']);
 });
 
 test('rejects a write that cannot be stored, and does not send it', async () => {

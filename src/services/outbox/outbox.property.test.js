@@ -1,12 +1,13 @@
-import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { beforeEach, expect, jest, test } from '@jest/globals';
 import fc from 'fast-check';
+import { advanceTime } from '../../../tests/support/fakeTimers.js';
 import {
   buildMessageWrite,
   buildRatingWrite,
   createOutboxHarness,
 } from '../../../tests/support/outboxHarness.js';
 
-const RUN_OPTIONS = { seed: 20270110, numRuns: 200 };
+const RUN_OPTIONS = { seed: 20_270_110, numRuns: 200 };
 const GROUP_IDS = ['first', 'second'];
 const TRANSIENT_BEHAVIORS = ['accept', 'loseResponse', 'commitThenFail', 'loseRequest', 'fail'];
 
@@ -41,7 +42,7 @@ async function runScenario(steps) {
     },
     setServerBehavior: (serverBehavior) => Object.assign(harness, { serverBehavior }),
     setOnline: harness.setOnline,
-    advanceTime: (durationMs) => jest.advanceTimersByTimeAsync(durationMs),
+    advanceTime,
     restart: harness.restart,
   };
   for (const { type, value } of steps) await actions[type](value);
@@ -68,22 +69,18 @@ beforeEach(() => {
   jest.useFakeTimers();
 });
 
-afterEach(() => {
-  jest.useRealTimers();
-});
-
 test('delivers every message as exactly one document, given a retry of those that failed', () =>
   checkScenarios(async ({ harness, messageIds }) => {
     await retryFailedEntries(harness);
 
-    const deliveredIds = [...harness.documents.keys()].filter((id) => id !== 'rating');
+    const deliveredIds = harness.listDocumentIds().filter((id) => id !== 'rating');
     expect(deliveredIds.sort()).toEqual(messageIds.sort());
     expect(harness.listStatuses()).toEqual([]);
   }));
 
 test.each(GROUP_IDS)('delivers the messages of the %s group in the order queued', (groupId) =>
   checkScenarios(({ harness, messageIds }) => {
-    const deliveredIds = [...harness.documents.keys()].filter((id) => id.startsWith(groupId));
+    const deliveredIds = harness.listDocumentIds().filter((id) => id.startsWith(groupId));
 
     expect(deliveredIds).toEqual(messageIds.filter((id) => deliveredIds.includes(id)));
   }),

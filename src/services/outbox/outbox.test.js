@@ -1,14 +1,12 @@
-import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { advanceTime } from '../../../tests/support/fakeTimers.js';
 import {
   buildMessageWrite,
   buildRatingWrite,
   createOutboxHarness,
 } from '../../../tests/support/outboxHarness.js';
 
-const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 let harness;
-
-const listDocumentIds = () => [...harness.documents.keys()];
 
 async function enqueueFailedMessage(documentId) {
   harness.serverBehavior = 'fail';
@@ -21,10 +19,6 @@ async function enqueueFailedMessage(documentId) {
 beforeEach(() => {
   jest.useFakeTimers();
   harness = createOutboxHarness();
-});
-
-afterEach(() => {
-  jest.useRealTimers();
 });
 
 describe('sending', () => {
@@ -45,7 +39,7 @@ describe('sending', () => {
 
     await advanceTime(3000);
 
-    expect(listDocumentIds()).toEqual(['a', 'b']);
+    expect(harness.listDocumentIds()).toEqual(['a', 'b']);
   });
 
   test('does not hold a write back for another group', async () => {
@@ -55,7 +49,7 @@ describe('sending', () => {
 
     await harness.outbox.enqueue(buildMessageWrite('b', 'second thread'));
 
-    expect(listDocumentIds()).toEqual(['b']);
+    expect(harness.listDocumentIds()).toEqual(['b']);
   });
 
   test('sends only the newer of two ratings queued offline', async () => {
@@ -81,7 +75,7 @@ describe('sending', () => {
     expect(harness.documents.get('rating')).toEqual({ rating: 4 });
   });
 
-  test('sends one request for a burst of delayed writes', async () => {
+  test('sends only the last of a burst of delayed writes', async () => {
     await harness.outbox.enqueue({ ...buildRatingWrite(1), delayMs: 800 });
     await advanceTime(500);
     await harness.outbox.enqueue({ ...buildRatingWrite(2), delayMs: 800 });
@@ -89,6 +83,7 @@ describe('sending', () => {
     await advanceTime(800);
 
     expect(harness.requestCount).toBe(1);
+    expect(harness.documents.get('rating')).toEqual({ rating: 2 });
   });
 
   test('counts unsent entries, except those that the upload queue counts', async () => {
@@ -116,7 +111,7 @@ describe('failing', () => {
 
     await harness.outbox.retry(entryId);
 
-    expect(listDocumentIds()).toEqual(['a']);
+    expect(harness.listDocumentIds()).toEqual(['a']);
   });
 
   test('sends later writes past a failed one', async () => {
@@ -124,10 +119,10 @@ describe('failing', () => {
 
     await harness.outbox.enqueue(buildMessageWrite('b'));
 
-    expect(listDocumentIds()).toEqual(['b']);
+    expect(harness.listDocumentIds()).toEqual(['b']);
   });
 
-  test('forgets a discarded entry across a restart', async () => {
+  test('does not restore a discarded entry at a restart', async () => {
     const { entryId } = await enqueueFailedMessage('a');
 
     await harness.outbox.discard(entryId);
@@ -144,6 +139,7 @@ describe('failing', () => {
     await harness.outbox.restore(entry);
 
     expect(harness.listStatuses()).toEqual(['failed']);
+    expect(harness.listDocumentIds()).toEqual([]);
   });
 
   test('retries a deletion beyond three attempts', async () => {
@@ -152,6 +148,7 @@ describe('failing', () => {
 
     await advanceTime(60_000);
 
+    expect(harness.requestCount).toBe(7);
     expect(harness.listStatuses()).toEqual(['sending']);
   });
 
