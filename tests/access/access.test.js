@@ -16,8 +16,11 @@ import { createScenario, imageBytes, listAllowedCallers, PARTICIPANTS } from './
 const context = createTestContext({ isIsolated: true });
 const rules = setUpRules({ projectId: context.firestore.projectId });
 
+function getClient(user) {
+  return user ? rules.getFirestore(user.userId, getTokenClaims(user)) : rules.getFirestore(null);
+}
+
 describe('documents', () => {
-  const clients = new Map();
   let scenario;
   let pathValues;
 
@@ -28,9 +31,6 @@ describe('documents', () => {
     for (const callerName of PARTICIPANTS) {
       const sessionPath = `viewings/${viewingId}/sessions/${users[callerName].userId}`;
       await context.firestore.doc(sessionPath).set({ sessionId: SESSION_ID });
-    }
-    for (const user of Object.values(users)) {
-      clients.set(user, rules.getFirestore(user?.userId, user && getTokenClaims(user)));
     }
     pathValues = {
       ...scenario,
@@ -60,12 +60,12 @@ describe('documents', () => {
       };
     });
 
-    test.each(operations)('%s', async (operation) => {
+    test.each(operations)('allows %s only to the listed callers', async (operation) => {
       const expectedNames = row.allowed[operation] ?? [];
       const isCreation = operation.startsWith('create');
       const restoreDocument = () => reference.set(target.fields);
       const runOperation = (user) =>
-        DOCUMENT_OPERATIONS[operation](clients.get(user), { ...target, callerId: user?.userId });
+        DOCUMENT_OPERATIONS[operation](getClient(user), { ...target, callerId: user?.userId });
 
       const allowedNames = await listAllowedCallers(scenario, runOperation, {
         expectedNames,
@@ -99,7 +99,7 @@ describe('functions', () => {
       allowedNames = await listAllowedCallers(scenario, callAs, { expectedNames: row.allowed });
     });
 
-    test('admits only its callers', () => {
+    test('admits only the listed callers', () => {
       expect(allowedNames).toEqual(row.allowed);
     });
 
@@ -110,11 +110,17 @@ describe('functions', () => {
           : String(value).padEnd(100_000, 'x');
       const { inputSchema } = functionDefinitions[row.name];
 
-      const unlimitedFields = [...Object.keys(input), 'unknownField'].filter(
+      const unlimitedFields = Object.keys(input).filter(
         (field) => inputSchema.safeParse({ ...input, [field]: enlargeValue(input[field]) }).success,
       );
 
       expect(unlimitedFields).toEqual([]);
+    });
+
+    test('refuses an unknown input field', () => {
+      const { inputSchema } = functionDefinitions[row.name];
+
+      expect(inputSchema.safeParse({ ...input, unknownField: 'x' }).success).toBe(false);
     });
 
     if (row.isRateLimited) {
@@ -149,19 +155,23 @@ describe('files', () => {
   });
 
   describe.each(FILE_ROWS)('$name', (row) => {
-    test.each(FILE_OPERATIONS)('$operation', async ({ permission, run }) => {
-      const storageKey = getStorageKey(row);
-      if (row.allowed.write.length > 0) await storeFile(context, { storageKey, bytes: imageBytes });
-      const expectedNames = row.allowed[permission];
+    test.each(FILE_OPERATIONS)(
+      'allows $operation only to the listed callers',
+      async ({ permission, run }) => {
+        const storageKey = getStorageKey(row);
+        if (row.allowed.write.length > 0)
+          await storeFile(context, { storageKey, bytes: imageBytes });
+        const expectedNames = row.allowed[permission];
 
-      const allowedNames = await listAllowedCallers(
-        scenarios[row.status ?? 'live'],
-        (user) => run(context, user, storageKey),
-        { expectedNames },
-      );
+        const allowedNames = await listAllowedCallers(
+          scenarios[row.status ?? 'live'],
+          (user) => run(context, user, storageKey),
+          { expectedNames },
+        );
 
-      expect(allowedNames).toEqual(expectedNames);
-    });
+        expect(allowedNames).toEqual(expectedNames);
+      },
+    );
   });
 
   test('the table has a row for every kind of file', () => {

@@ -83,7 +83,7 @@ export async function createScenario(context, status = 'live') {
  */
 export async function listAllowedCallers({ users }, operation, { expectedNames, reset }) {
   const allowedNames = new Set();
-  async function tryAs(callerName) {
+  async function runAsCaller(callerName) {
     try {
       await operation(users[callerName]);
       allowedNames.add(callerName);
@@ -93,9 +93,9 @@ export async function listAllowedCallers({ users }, operation, { expectedNames, 
   }
 
   await reset?.();
-  await Promise.all(EVERYONE.filter((name) => !expectedNames.includes(name)).map(tryAs));
+  await Promise.all(EVERYONE.filter((name) => !expectedNames.includes(name)).map(runAsCaller));
   for (const callerName of expectedNames) {
-    await tryAs(callerName);
+    await runAsCaller(callerName);
     await reset?.();
   }
   return EVERYONE.filter((name) => allowedNames.has(name));

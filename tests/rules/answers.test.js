@@ -5,7 +5,7 @@ import { ANSWER_EDIT_WINDOW_MS, getAnswerId } from '../../functions/domain/notes
 import { ANSWER_MAX_LENGTH } from '../../functions/domain/questionnaires.js';
 import { MINUTE_MS } from '../../functions/domain/time.js';
 import { expectAllowed, expectDenied, setUpRules } from '../support/rules.js';
-import { buildEndedFields, seedDeletedUser, seedViewingNotes } from './seedViewingNotes.js';
+import { buildEndedFields, seedViewingNotes } from './seedViewingNotes.js';
 
 const rules = setUpRules();
 let liveViewing;
@@ -71,11 +71,13 @@ describe('answering', () => {
   test('denies an answer in another tenant’s name', () =>
     expectDenied(saveAnswer(liveViewing, 'otherTenant', {}, buildAnswer(liveViewing))));
 
-  test('denies a user who has requested deletion', async () => {
-    const viewing = await seedViewingNotes(rules);
-    await seedDeletedUser(rules, viewing.userIds.tenant);
+  test('denies a user who has requested deletion', () =>
+    expectDenied(saveAnswer(liveViewing, 'deletedTenant')));
 
-    await expectDenied(saveAnswer(viewing, 'tenant'));
+  test('denies an empty question ID', () => {
+    const answer = { ...buildAnswer(liveViewing), questionId: '' };
+
+    return expectDenied(saveAnswer(liveViewing, 'tenant', {}, answer));
   });
 
   test('allows the longest value', () =>
@@ -130,9 +132,12 @@ describe('a stored answer', () => {
     await expectAllowed(getDoc(getReference(liveViewing, reader, await seedAnswer(liveViewing))));
   });
 
-  test.each(['otherTenant', 'stranger', 'signedOut'])('is hidden from: %s', async (reader) => {
-    await expectDenied(getDoc(getReference(liveViewing, reader, await seedAnswer(liveViewing))));
-  });
+  test.each(['otherTenant', 'stranger', 'signedOut'])(
+    'is hidden from the %s user',
+    async (reader) => {
+      await expectDenied(getDoc(getReference(liveViewing, reader, await seedAnswer(liveViewing))));
+    },
+  );
 });
 
 describe('a missing answer', () => {

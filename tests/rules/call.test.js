@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, test } from '@jest/globals';
+import { beforeAll, describe, test } from '@jest/globals';
 import {
   arrayUnion,
   collection,
@@ -16,15 +16,16 @@ import { expectAllowed, expectDenied, setUpRules } from '../support/rules.js';
 
 const rules = setUpRules();
 const CANDIDATE = { candidate: 'candidate:1', sdpMid: '0', sdpMLineIndex: 0 };
+let liveCall;
 
 /** The host and `tenantId` hold sessions. `absentTenantId` has accepted but has no token. */
 async function seedCall({ status = 'live', isTenantRevoked = false, tenantFields } = {}) {
-  const [hostId, tenantId, absentTenantId, outsiderId] = await Promise.all([
-    rules.createUser(),
-    rules.createUser(tenantFields),
-    rules.createUser(),
-    rules.createUser(),
-  ]);
+  const { hostId, tenantId, absentTenantId, strangerId } = await rules.seedUsers({
+    hostId: { role: 'landlord' },
+    tenantId: { role: 'tenant', ...tenantFields },
+    absentTenantId: { role: 'tenant' },
+    strangerId: { role: 'tenant' },
+  });
   const path = `viewings/${randomUUID()}`;
   const participantIds = [hostId, absentTenantId, ...(isTenantRevoked ? [] : [tenantId])];
   await rules.seedDocuments({
@@ -32,7 +33,7 @@ async function seedCall({ status = 'live', isTenantRevoked = false, tenantFields
     [`${path}/sessions/${hostId}`]: { sessionId: 'host-session' },
     [`${path}/sessions/${tenantId}`]: { sessionId: 'tenant-session' },
   });
-  return { path, hostId, tenantId, absentTenantId, outsiderId };
+  return { path, hostId, tenantId, absentTenantId, strangerId };
 }
 
 function writeSignal(call, { writerId = call.tenantId, signalId, ...overrides } = {}) {
@@ -69,27 +70,29 @@ function listDocuments(call, userId, collectionName, ...constraints) {
   return getDocs(query(reference, ...constraints));
 }
 
+beforeAll(async () => {
+  liveCall = await seedCall();
+});
+
 describe.each(['sessions', 'presence'])('reading %s', (collectionName) => {
   test('is allowed for a participant', async () => {
-    const call = await seedCall();
-    await expectAllowed(listDocuments(call, call.tenantId, collectionName));
+    await expectAllowed(listDocuments(liveCall, liveCall.tenantId, collectionName));
   });
 
   test('is denied outside the viewing', async () => {
-    const call = await seedCall();
-    await expectDenied(listDocuments(call, call.outsiderId, collectionName));
+    await expectDenied(listDocuments(liveCall, liveCall.strangerId, collectionName));
   });
 });
 
 describe('sessions', () => {
   test('denies a participant writing their own session', async () => {
-    const { path, absentTenantId: userId } = await seedCall();
+    const { path, absentTenantId: userId } = liveCall;
     const reference = doc(rules.getFirestore(userId), `${path}/sessions/${userId}`);
     await expectDenied(setDoc(reference, { sessionId: 'own-session' }));
   });
 
   test('denies the host deleting the session of a tenant', async () => {
-    const { path, hostId, tenantId } = await seedCall();
+    const { path, hostId, tenantId } = liveCall;
     await expectDenied(deleteDoc(doc(rules.getFirestore(hostId), `${path}/sessions/${tenantId}`)));
   });
 });
@@ -98,7 +101,7 @@ describe('signals', () => {
   test('allows the sender to write at the size limits', async () => {
     const sdp = 'a'.repeat(SDP_MAX_LENGTH);
     const candidates = Array(MAX_CANDIDATE_COUNT).fill(CANDIDATE);
-    await expectAllowed(writeSignal(await seedCall(), { sdp, candidates }));
+    await expectAllowed(writeSignal(liveCall, { sdp, candidates }));
   });
 
   test.each([
@@ -112,16 +115,19 @@ describe('signals', () => {
       'in the document of the other direction',
       (call) => ({ signalId: `${call.hostId}_${call.tenantId}` }),
     ],
-    ['to someone outside the viewing', (call) => ({ recipientId: call.outsiderId })],
+    ['to someone outside the viewing', (call) => ({ recipientId: call.strangerId })],
     ['with an oversized description', () => ({ sdp: 'a'.repeat(SDP_MAX_LENGTH + 1) })],
     [
       'with too many candidates',
       () => ({ candidates: Array(MAX_CANDIDATE_COUNT + 1).fill(CANDIDATE) }),
     ],
+    ['with candidates that are not a list', () => ({ candidates: 'candidate:1' })],
+    ['without the recipient’s session', () => ({ recipientSessionId: '' })],
+    ['with a fractional revision', () => ({ revision: 1.5 })],
+    ['with a fractional restart count', () => ({ restartRequestCount: 1.5 })],
     ['with an unknown field', () => ({ note: 'text' })],
   ])('denies a signal %s', async (_, getOverrides) => {
-    const call = await seedCall();
-    await expectDenied(writeSignal(call, getOverrides(call)));
+    await expectDenied(writeSignal(liveCall, getOverrides(liveCall)));
   });
 
   test.each([
@@ -133,34 +139,33 @@ describe('signals', () => {
   });
 
   test('allows the recipient to list their signals', async () => {
-    const call = await seedCall();
-    await writeSignal(call);
-    const constraint = where('recipientId', '==', call.hostId);
-    await expectAllowed(listDocuments(call, call.hostId, 'signals', constraint));
+    await writeSignal(liveCall);
+    const constraint = where('recipientId', '==', liveCall.hostId);
+    await expectAllowed(listDocuments(liveCall, liveCall.hostId, 'signals', constraint));
   });
 
   test('denies another participant reading a signal', async () => {
-    const call = await seedCall();
-    await writeSignal(call);
-    const signalPath = `${call.path}/signals/${call.tenantId}_${call.hostId}`;
-    await expectDenied(getDoc(doc(rules.getFirestore(call.absentTenantId), signalPath)));
+    await writeSignal(liveCall);
+    const signalPath = `${liveCall.path}/signals/${liveCall.tenantId}_${liveCall.hostId}`;
+    await expectDenied(getDoc(doc(rules.getFirestore(liveCall.absentTenantId), signalPath)));
   });
 });
 
 describe('presence', () => {
   test('allows a participant to write their own', async () => {
-    const call = await seedCall();
-    await expectAllowed(writePresence(call, call.tenantId));
+    await expectAllowed(writePresence(liveCall, liveCall.tenantId));
   });
 
   test.each([
     ['written by the host', (call) => ({ writerId: call.hostId })],
     ['from a replaced session', () => ({ sessionId: 'earlier-session' })],
-    ['with a field of the wrong type', () => ({ isMuted: 'yes' })],
+    ['with isInCall as text', () => ({ isInCall: 'yes' })],
+    ['with isMuted as text', () => ({ isMuted: 'yes' })],
+    ['with isCameraOn as text', () => ({ isCameraOn: 'yes' })],
+    ['with an unknown field', () => ({ note: 'text' })],
     ['with a current room', () => getRoomFields('kitchen')],
   ])('denies the presence of a tenant %s', async (_, getOverrides) => {
-    const call = await seedCall();
-    await expectDenied(writePresence(call, call.tenantId, getOverrides(call)));
+    await expectDenied(writePresence(liveCall, liveCall.tenantId, getOverrides(liveCall)));
   });
 
   test('allows the host to move from room to room', async () => {
@@ -171,12 +176,13 @@ describe('presence', () => {
 
   test.each([
     ['an unknown room', getRoomFields('dungeon')],
+    ['a null room', { currentRoomTag: null, shownRooms: [null] }],
+    ['a repeated room', { currentRoomTag: 'kitchen', shownRooms: ['kitchen', 'kitchen'] }],
     [
       'a shown room that was never current',
       { currentRoomTag: 'kitchen', shownRooms: ['kitchen', 'garden'] },
     ],
   ])('denies the host %s', async (_, fields) => {
-    const call = await seedCall();
-    await expectDenied(writePresence(call, call.hostId, fields));
+    await expectDenied(writePresence(liveCall, liveCall.hostId, fields));
   });
 });

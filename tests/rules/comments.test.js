@@ -18,7 +18,7 @@ import {
   SENTIMENTS,
 } from '../../functions/domain/notes.js';
 import { expectAllowed, expectDenied, setUpRules } from '../support/rules.js';
-import { buildEndedFields, seedDeletedUser, seedViewingNotes } from './seedViewingNotes.js';
+import { buildEndedFields, seedViewingNotes } from './seedViewingNotes.js';
 
 const rules = setUpRules();
 let liveViewing;
@@ -67,12 +67,8 @@ describe('posting', () => {
     },
   );
 
-  test('denies a user who has requested deletion', async () => {
-    const viewing = await seedViewingNotes(rules);
-    await seedDeletedUser(rules, viewing.userIds.tenant);
-
-    await expectDenied(postComment(viewing, 'tenant'));
-  });
+  test('denies a user who has requested deletion', () =>
+    expectDenied(postComment(liveViewing, 'deletedTenant')));
 
   test.each([
     ...COMMENT_CATEGORIES.map((category) => [`the category ${category}`, { category }]),

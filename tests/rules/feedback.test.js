@@ -26,16 +26,20 @@ function getReference({ viewingId, userIds, clients }, user, owner = user) {
   return doc(clients[user], 'feedback', getFeedbackId({ viewingId, tenantId: userIds[owner] }));
 }
 
-function saveFeedback(viewing, user, overrides, owner = user) {
-  return setDoc(getReference(viewing, user, owner), {
-    viewingId: viewing.viewingId,
-    tenantId: viewing.userIds[owner],
+function buildFeedback({ viewingId, userIds }, owner) {
+  return {
+    viewingId,
+    tenantId: userIds[owner],
     propertyId: 'property',
     rating: 4,
     note: null,
     updatedAt: serverTimestamp(),
-    ...overrides,
-  });
+  };
+}
+
+function saveFeedback(viewing, user, overrides, owner = user) {
+  const fields = { ...buildFeedback(viewing, owner), ...overrides };
+  return setDoc(getReference(viewing, user, owner), fields);
 }
 
 beforeAll(async () => {
@@ -57,18 +61,21 @@ describe('rating', () => {
   );
 
   test.each([
-    ['a rating that is too low', { rating: MIN_RATING - 1 }],
-    ['a rating that is too high', { rating: MAX_RATING + 1 }],
-    ['a fractional rating', { rating: 3.5 }],
+    ['a value that is too low', { rating: MIN_RATING - 1 }],
+    ['a value that is too high', { rating: MAX_RATING + 1 }],
+    ['a fractional value', { rating: 3.5 }],
     ['a note that is too long', { note: 'a'.repeat(FEEDBACK_NOTE_MAX_LENGTH + 1) }],
     ['another property', { propertyId: 'other' }],
     ['the device’s time', { updatedAt: new Date(0) }],
     ['an extra field', { weight: 10 }],
-  ])('denies %s', (_, overrides) =>
+  ])('denies a first rating with %s', (_, overrides) =>
     expectDenied(saveFeedback(ratedViewing, 'otherTenant', overrides)),
   );
 
-  test.each(['host', 'stranger'])('denies the %s', (user) =>
+  test('denies a change to a rating that is too high', () =>
+    expectDenied(saveFeedback(ratedViewing, 'tenant', { rating: MAX_RATING + 1 })));
+
+  test.each(['host', 'stranger', 'deletedTenant'])('denies the %s', (user) =>
     expectDenied(saveFeedback(ratedViewing, user)),
   );
 
@@ -77,9 +84,9 @@ describe('rating', () => {
   );
 
   test('denies a second rating under another document ID', () => {
-    const overrides = { tenantId: ratedViewing.userIds.tenant };
+    const reference = doc(ratedViewing.clients.tenant, 'feedback', 'second-rating');
 
-    return expectDenied(saveFeedback(ratedViewing, 'tenant', overrides, 'stranger'));
+    return expectDenied(setDoc(reference, buildFeedback(ratedViewing, 'tenant')));
   });
 
   test('denies a rating after the end', async () => {
@@ -95,7 +102,7 @@ describe('reading', () => {
     expectAllowed(getDoc(getReference(ratedViewing, reader, 'tenant'))),
   );
 
-  test.each(['otherTenant', 'stranger', 'signedOut'])('denies: %s', (reader) =>
+  test.each(['otherTenant', 'stranger', 'signedOut'])('denies the %s user', (reader) =>
     expectDenied(getDoc(getReference(ratedViewing, reader, 'tenant'))),
   );
 

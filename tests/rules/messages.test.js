@@ -14,14 +14,17 @@ import {
 } from 'firebase/firestore';
 import { MESSAGE_MAX_LENGTH } from '../../functions/domain/messages.js';
 import { expectAllowed, expectDenied, setUpRules } from '../support/rules.js';
-import { seedDeletedUser } from './seedViewingNotes.js';
 
 const rules = setUpRules();
 let thread;
 
 /** Resolves to the thread's `id` and the user IDs `landlord`, `tenant` and `stranger`. */
 async function seedThread(overrides) {
-  const [landlord, tenant, stranger] = await Promise.all([1, 2, 3].map(() => rules.createUser()));
+  const { landlord, tenant, stranger } = await rules.seedUsers({
+    landlord: { role: 'landlord' },
+    tenant: { role: 'tenant' },
+    stranger: { role: 'tenant' },
+  });
   const id = `${randomUUID()}_${tenant}`;
   await rules.seedDocuments({
     [`threads/${id}`]: {
@@ -128,13 +131,14 @@ describe('messages', () => {
 
   test('cannot be sent by a user who has requested deletion', async () => {
     const { id, tenant } = await seedThread();
-    await seedDeletedUser(rules, tenant);
+    await rules.seedDocuments({ [`users/${tenant}`]: { deletionRequestedAt: new Date() } });
 
     await expectDenied(sendMessage(id, tenant));
   });
 
   test.each([
     ['landlord', 'tenant', 'tenant'],
+    ['landlord', 'tenant', 'landlord'],
     ['tenant', 'landlord', 'landlord'],
     ['tenant', 'landlord', 'tenant'],
   ])('once the %s blocks the %s, cannot be sent by the %s', async (blocker, blocked, sender) => {
@@ -160,6 +164,9 @@ describe('read markers', () => {
 
   test('must hold a time', () => expectDenied(setDoc(getMarker(thread.tenant), { readAt: 'now' })));
 
+  test('cannot hold another field', () =>
+    expectDenied(setDoc(getMarker(thread.tenant), { readAt: new Date(), note: 'text' })));
+
   test('are hidden from the other member', () =>
     expectDenied(getDoc(getMarker(thread.landlord, thread.tenant))));
 });
@@ -184,6 +191,9 @@ describe('blocks', () => {
 
   test('cannot name their owner', () =>
     expectDenied(setDoc(getBlock(thread.tenant, thread.tenant), BLOCK_FIELDS)));
+
+  test('cannot hold the device’s time', () =>
+    expectDenied(setDoc(getBlock(thread.tenant), { createdAt: new Date(0) })));
 
   test('cannot hold a name', () =>
     expectDenied(setDoc(getBlock(thread.tenant), { ...BLOCK_FIELDS, displayName: 'Sam' })));

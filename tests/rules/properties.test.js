@@ -12,6 +12,7 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
+import { PHOTO_MAX_COUNT } from '../../functions/domain/media.js';
 import {
   ADDRESS_MAX_LENGTH,
   DESCRIPTION_MAX_LENGTH,
@@ -55,12 +56,16 @@ function listProperties(userId) {
 }
 
 describe('reading', () => {
-  test.each(['ownerId', 'tenantId'])('allows a get by %s', async (user) => {
-    await expectAllowed(getDoc(getReference(listing[user])));
+  test.each(['owner', 'tenant'])('allows a get by the %s user', async (user) => {
+    await expectAllowed(getDoc(getReference(listing.userIds[user])));
   });
 
-  test.each(['otherUserId', 'signedOutId'])('denies a get by %s', async (user) => {
-    await expectDenied(getDoc(getReference(listing[user])));
+  test.each(['otherLandlord', 'signedOut'])('denies a get by the %s user', async (user) => {
+    await expectDenied(getDoc(getReference(listing.userIds[user])));
+  });
+
+  test('allows a get of a property that does not exist yet', async () => {
+    await expectAllowed(getDoc(getReference(listing.ownerId, randomUUID())));
   });
 
   test('allows the owner to list their properties', async () => {
@@ -68,7 +73,7 @@ describe('reading', () => {
   });
 
   test('denies an accepted tenant the list of the owner’s properties', async () => {
-    await expectDenied(listProperties(listing.tenantId));
+    await expectDenied(listProperties(listing.userIds.tenant));
   });
 });
 
@@ -108,6 +113,7 @@ describe('creating', () => {
     ['an unknown status', { status: 'featured' }],
     ['the active status without a photo', { status: 'active' }],
     ['a photo count without a cover', { photoCount: 1 }],
+    ['a cover key without a cover', { coverKey: 'users/other/avatar/file' }],
     ['a createdAt from the client', { createdAt: new Date(0) }],
     ['an unknown field', { isFeatured: true }],
   ])('denies %s', async (_, overrides) => {
@@ -115,32 +121,40 @@ describe('creating', () => {
   });
 
   test('denies a user with the tenant role', async () => {
-    await expectDenied(createProperty(listing.tenantId));
+    await expectDenied(createProperty(listing.userIds.tenant));
   });
 
-  test.each(['otherUserId', 'signedOutId'])('denies %s naming another owner', async (user) => {
-    await expectDenied(createProperty(listing[user], { ownerId: listing.ownerId }));
-  });
+  test.each(['otherLandlord', 'signedOut'])(
+    'denies the %s user naming another owner',
+    async (user) => {
+      await expectDenied(createProperty(listing.userIds[user], { ownerId: listing.ownerId }));
+    },
+  );
 });
 
 describe('updating', () => {
   test.each([
-    ['new details', { title: 'Garden flat' }],
-    ['archiving', { status: 'archived' }],
-    ['relisting', { status: 'active' }],
-  ])('allows the owner %s', async (_, changes) => {
+    ['change the details', { title: 'Garden flat' }],
+    ['archive', { status: 'archived' }],
+  ])('allows the owner to %s', async (_, changes) => {
     await expectAllowed(updateProperty(listing.ownerId, changes));
   });
 
-  test.each(['tenantId', 'otherUserId', 'signedOutId'])('denies %s', async (user) => {
-    await expectDenied(updateProperty(listing[user], { title: 'Garden flat' }));
+  test('allows the owner to relist an archived property', async () => {
+    await updateProperty(listing.ownerId, { status: 'archived' });
+
+    await expectAllowed(updateProperty(listing.ownerId, { status: 'active' }));
+  });
+
+  test.each(['tenant', 'otherLandlord', 'signedOut'])('denies the %s user', async (user) => {
+    await expectDenied(updateProperty(listing.userIds[user], { title: 'Garden flat' }));
   });
 
   test.each([
     ['a changed createdAt', { createdAt: serverTimestamp() }],
     ['an updatedAt from the client', { updatedAt: new Date(0) }],
     ['an unknown field', { isFeatured: true }],
-    ['a photo count above the limit', { photoCount: 21 }],
+    ['a photo count above the limit', { photoCount: PHOTO_MAX_COUNT + 1 }],
     ['a cover key that is not the cover’s', { coverKey: 'users/other/avatar/file' }],
     [
       'active without a cover',
@@ -151,7 +165,7 @@ describe('updating', () => {
   });
 
   test('denies a changed owner', async () => {
-    await expectDenied(updateProperty(listing.ownerId, { ownerId: listing.otherUserId }));
+    await expectDenied(updateProperty(listing.ownerId, { ownerId: listing.userIds.otherLandlord }));
   });
 
   test('allows an owner who has switched to the tenant role', async () => {
@@ -192,6 +206,16 @@ describe('choosing the cover', () => {
   test('denies a photo whose upload the server has not confirmed', async () => {
     const photo = buildMediaRecord({ ownerId: listing.ownerId, propertyId: listing.propertyId });
     await rules.seedDocuments({ [`media/${photo.id}`]: toMediaFields(photo) });
+
+    await expectDenied(setCover(photo));
+  });
+
+  test('denies a photo whose ID was uploaded under another key', async () => {
+    const photo = buildMediaRecord({ ownerId: listing.ownerId, propertyId: listing.propertyId });
+    await rules.seedDocuments({
+      [`media/${photo.id}`]: toMediaFields(photo),
+      [`uploads/${photo.id}`]: { storageKey: `users/${listing.ownerId}/avatar/${photo.id}` },
+    });
 
     await expectDenied(setCover(photo));
   });

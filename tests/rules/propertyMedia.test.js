@@ -40,13 +40,16 @@ function getReference(userId, record) {
   return doc(rules.getFirestore(userId), 'media', record.id);
 }
 
-function createMedia(userId, overrides) {
-  const record = buildMediaRecord({
-    ownerId: userId,
-    propertyId: listing.propertyId,
-    ...overrides,
-  });
+function buildRecord(ownerId, overrides) {
+  return buildMediaRecord({ ownerId, propertyId: listing.propertyId, ...overrides });
+}
+
+function writeRecord(userId, record) {
   return setDoc(getReference(userId, record), toMediaFields(record));
+}
+
+function createMedia(userId, overrides) {
+  return writeRecord(userId, buildRecord(userId, overrides));
 }
 
 function listMedia(userId) {
@@ -55,12 +58,12 @@ function listMedia(userId) {
 }
 
 describe('reading', () => {
-  test.each(['ownerId', 'tenantId'])('allows %s', async (user) => {
-    await expectAllowed(listMedia(listing[user]));
+  test.each(['owner', 'tenant'])('allows the %s user', async (user) => {
+    await expectAllowed(listMedia(listing.userIds[user]));
   });
 
-  test.each(['otherUserId', 'signedOutId'])('denies %s', async (user) => {
-    await expectDenied(listMedia(listing[user]));
+  test.each(['otherLandlord', 'signedOut'])('denies the %s user', async (user) => {
+    await expectDenied(listMedia(listing.userIds[user]));
   });
 });
 
@@ -86,12 +89,16 @@ describe('creating', () => {
     ['a photo that is too large', { sizeBytes: IMAGE_MAX_BYTES + 1 }],
     ['an empty file', { sizeBytes: 0 }],
     ['a PDF as a photo', { mimeType: 'application/pdf', pageCount: 1 }],
+    ['a photo with a page count', { pageCount: 1 }],
+    ['a photo with a name', { name: 'Kitchen.jpg' }],
     ['an unknown room tag', { roomTag: 'dungeon' }],
-    ['an unknown kind', { kind: 'video' }],
     ['an unknown upload state', { uploadState: 'done' }],
-    ['a key of another user', { storageKey: 'users/other/properties/flat/photos/file' }],
     ['a floorplan index above the limit', { ...FLOORPLAN, order: FLOORPLAN_MAX_COUNT }],
     ['a PDF that is too large', { ...FLOORPLAN, sizeBytes: PDF_MAX_BYTES + 1 }],
+    ['a PDF without pages', { ...FLOORPLAN, pageCount: 0 }],
+    ['a fractional page count', { ...FLOORPLAN, pageCount: 1.5 }],
+    ['a floorplan of an unknown type', { ...FLOORPLAN, mimeType: 'text/html' }],
+    ['a floorplan with a room tag', { ...FLOORPLAN, roomTag: 'kitchen' }],
     ['a floorplan without a name', { ...FLOORPLAN, name: '' }],
     ['a name that is too long', { ...FLOORPLAN, name: 'a'.repeat(FILE_NAME_MAX_LENGTH + 1) }],
     ['a property that does not exist', { propertyId: 'missing' }],
@@ -100,8 +107,21 @@ describe('creating', () => {
     await expectDenied(createMedia(listing.ownerId, overrides));
   });
 
-  test.each(['tenantId', 'otherUserId', 'signedOutId'])('denies %s', async (user) => {
-    await expectDenied(createMedia(listing[user]));
+  test('denies an unknown kind', async () => {
+    const photo = buildRecord(listing.ownerId);
+
+    await expectDenied(writeRecord(listing.ownerId, { ...photo, kind: 'video' }));
+  });
+
+  test.each(['photo', 'floorplan'])('denies a %s under another user’s prefix', async (kind) => {
+    const record = buildRecord(listing.ownerId, { kind });
+    const storageKey = record.storageKey.replace(listing.ownerId, listing.userIds.otherLandlord);
+
+    await expectDenied(writeRecord(listing.ownerId, { ...record, storageKey }));
+  });
+
+  test.each(['tenant', 'otherLandlord', 'signedOut'])('denies the %s user', async (user) => {
+    await expectDenied(createMedia(listing.userIds[user]));
   });
 
   test('allows a new active property with every photo and floorplan in one commit', async () => {
@@ -137,12 +157,12 @@ describe('updating', () => {
     await expectAllowed(updatePhoto(listing.ownerId, { order: 2, roomTag: 'kitchen' }));
   });
 
-  test.each(['tenantId', 'otherUserId', 'signedOutId'])('denies %s', async (user) => {
-    await expectDenied(updatePhoto(listing[user], { order: 3 }));
+  test.each(['tenant', 'otherLandlord', 'signedOut'])('denies the %s user', async (user) => {
+    await expectDenied(updatePhoto(listing.userIds[user], { order: 3 }));
   });
 
   test('denies a changed owner', async () => {
-    await expectDenied(updatePhoto(listing.ownerId, { ownerId: listing.otherUserId }));
+    await expectDenied(updatePhoto(listing.ownerId, { ownerId: listing.userIds.otherLandlord }));
   });
 
   test.each([
@@ -181,7 +201,7 @@ describe('deleting', () => {
     await expectAllowed(batch.commit());
   });
 
-  test.each(['tenantId', 'otherUserId', 'signedOutId'])('denies %s', async (user) => {
-    await expectDenied(deleteDoc(getReference(listing[user], listing.floorplan)));
+  test.each(['tenant', 'otherLandlord', 'signedOut'])('denies the %s user', async (user) => {
+    await expectDenied(deleteDoc(getReference(listing.userIds[user], listing.floorplan)));
   });
 });

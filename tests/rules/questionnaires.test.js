@@ -1,10 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { test } from '@jest/globals';
-import { doc, getDoc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { beforeAll, test } from '@jest/globals';
+import {
+  collection,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  serverTimestamp,
+  setDoc,
+  where,
+} from 'firebase/firestore';
 import { QUESTION_MAX_COUNT } from '../../functions/domain/questionnaires.js';
 import { expectAllowed, expectDenied, setUpRules } from '../support/rules.js';
 
 const rules = setUpRules();
+const PROPERTY_ID = 'property';
+let userIds;
 
 function buildQuestions(questionCount) {
   return Array.from({ length: questionCount }, (_, order) => ({
@@ -17,66 +28,73 @@ function buildQuestions(questionCount) {
   }));
 }
 
-async function seedQuestionnaire() {
-  const [ownerId, tenantId, strangerId] = await Promise.all([
-    rules.createUser(),
-    rules.createUser({ role: 'tenant' }),
-    rules.createUser(),
-  ]);
-  const propertyId = randomUUID();
-  const fields = {
-    ownerId,
-    propertyId,
+function buildQuestionnaire() {
+  return {
+    ownerId: userIds.owner,
+    propertyId: PROPERTY_ID,
     questions: buildQuestions(1),
     updatedAt: serverTimestamp(),
   };
-  await rules.seedDocuments({
-    [`properties/${propertyId}`]: { ownerId },
-    [`propertyAccess/${propertyId}_${tenantId}`]: { propertyId, tenantId },
-    [`questionnaires/${propertyId}`]: fields,
-  });
-
-  const callerIds = { owner: ownerId, tenant: tenantId, stranger: strangerId, signedOut: null };
-  const getReference = (caller) =>
-    doc(rules.getFirestore(callerIds[caller]), 'questionnaires', propertyId);
-  return {
-    strangerId,
-    readAs: (caller) => getDoc(getReference(caller)),
-    writeAs: (caller, changes) => setDoc(getReference(caller), { ...fields, ...changes }),
-  };
 }
 
-test.each(['owner', 'tenant'])('allows the %s to read a questionnaire', async (caller) => {
-  await expectAllowed((await seedQuestionnaire()).readAs(caller));
+function getReference(user) {
+  return doc(rules.getFirestore(userIds[user] ?? null), 'questionnaires', PROPERTY_ID);
+}
+
+function listOwnerQuestionnaires(user) {
+  const questionnaires = collection(rules.getFirestore(userIds[user]), 'questionnaires');
+  return getDocs(query(questionnaires, where('ownerId', '==', userIds.owner)));
+}
+
+function saveQuestionnaire(user, overrides) {
+  return setDoc(getReference(user), { ...buildQuestionnaire(), ...overrides });
+}
+
+beforeAll(async () => {
+  userIds = await rules.seedUsers({
+    owner: { role: 'landlord' },
+    tenant: { role: 'tenant' },
+    otherLandlord: { role: 'landlord' },
+  });
+  await rules.seedDocuments({
+    [`properties/${PROPERTY_ID}`]: { ownerId: userIds.owner },
+    [`propertyAccess/${PROPERTY_ID}_${userIds.tenant}`]: {},
+    [`questionnaires/${PROPERTY_ID}`]: buildQuestionnaire(),
+  });
 });
 
-test.each(['stranger', 'signedOut'])('denies a read from the %s caller', async (caller) => {
-  await expectDenied((await seedQuestionnaire()).readAs(caller));
-});
-
-test.each(['tenant', 'stranger', 'signedOut'])(
-  'denies a write from the %s caller',
-  async (caller) => {
-    await expectDenied((await seedQuestionnaire()).writeAs(caller));
-  },
+test.each(['owner', 'tenant'])('allows the %s to read a questionnaire', (user) =>
+  expectAllowed(getDoc(getReference(user))),
 );
 
-test('allows the owner to save the maximum number of questions', async () => {
-  const { writeAs } = await seedQuestionnaire();
-  await expectAllowed(writeAs('owner', { questions: buildQuestions(QUESTION_MAX_COUNT) }));
-});
+test.each(['otherLandlord', 'signedOut'])('denies a read from the %s user', (user) =>
+  expectDenied(getDoc(getReference(user))),
+);
 
-test('denies another landlord taking a questionnaire over', async () => {
-  const { writeAs, strangerId } = await seedQuestionnaire();
-  await expectDenied(writeAs('stranger', { ownerId: strangerId }));
-});
+test('allows a read of a questionnaire that does not exist yet', () =>
+  expectAllowed(getDoc(doc(rules.getFirestore(userIds.owner), 'questionnaires/missing'))));
+
+test('allows the owner to list their questionnaires', () =>
+  expectAllowed(listOwnerQuestionnaires('owner')));
+
+test('denies an accepted tenant the list of the owner’s questionnaires', () =>
+  expectDenied(listOwnerQuestionnaires('tenant')));
+
+test.each(['tenant', 'otherLandlord', 'signedOut'])('denies a write from the %s user', (user) =>
+  expectDenied(saveQuestionnaire(user)),
+);
+
+test('allows the owner to save the maximum number of questions', () =>
+  expectAllowed(saveQuestionnaire('owner', { questions: buildQuestions(QUESTION_MAX_COUNT) })));
+
+test('denies another landlord who names themselves as the owner', () =>
+  expectDenied(saveQuestionnaire('otherLandlord', { ownerId: userIds.otherLandlord })));
 
 test.each([
   ['one question over the limit', { questions: buildQuestions(QUESTION_MAX_COUNT + 1) }],
+  ['questions that are not a list', { questions: 'Is it quiet enough?' }],
   ['a changed owner', { ownerId: 'other-user' }],
   ['a changed property', { propertyId: 'other-property' }],
   ['an unknown field', { isFeatured: true }],
   ['a client-chosen time', { updatedAt: new Date(0) }],
-])('denies a save with %s', async (_, changes) => {
-  await expectDenied((await seedQuestionnaire()).writeAs('owner', changes));
-});
+])('denies a save with %s', (_, overrides) => expectDenied(saveQuestionnaire('owner', overrides)));

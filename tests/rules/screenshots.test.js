@@ -53,6 +53,9 @@ describe('adding', () => {
   test('denies a user who is not a participant', () =>
     expectDenied(addScreenshot(liveViewing, 'stranger')));
 
+  test('denies a user who has requested deletion', () =>
+    expectDenied(addScreenshot(liveViewing, 'deletedTenant')));
+
   test('denies a screenshot after the end', () =>
     expectDenied(addScreenshot(endedViewing, 'tenant')));
 
@@ -78,14 +81,20 @@ describe('adding', () => {
   ])('denies %s', (_, overrides) => expectDenied(addScreenshot(liveViewing, 'tenant', overrides)));
 });
 
+test('allows a read of a screenshot that does not exist yet', () =>
+  expectAllowed(getDoc(doc(liveViewing.clients.tenant, 'screenshots', randomUUID()))));
+
 describe('a tenant’s screenshot', () => {
   test.each(['tenant', 'host'])('can be read by the %s', async (reader) => {
     await expectAllowed(getDoc(await seedScreenshot(liveViewing, reader)));
   });
 
-  test.each(['otherTenant', 'stranger', 'signedOut'])('is hidden from: %s', async (reader) => {
-    await expectDenied(getDoc(await seedScreenshot(liveViewing, reader)));
-  });
+  test.each(['otherTenant', 'stranger', 'signedOut'])(
+    'is hidden from the %s user',
+    async (reader) => {
+      await expectDenied(getDoc(await seedScreenshot(liveViewing, reader)));
+    },
+  );
 
   test('can be retagged by its author', async () => {
     await expectAllowed(
@@ -97,12 +106,12 @@ describe('a tenant’s screenshot', () => {
     await expectAllowed(deleteDoc(await seedScreenshot(liveViewing, 'tenant')));
   });
 
-  test.each([{ videoOffsetSec: 1 }, { roomTag: 'dungeon' }])(
-    'denies the change %j',
-    async (changes) => {
-      await expectDenied(updateDoc(await seedScreenshot(liveViewing, 'tenant'), changes));
-    },
-  );
+  test.each([
+    ['another offset', { videoOffsetSec: 1 }],
+    ['an unknown room', { roomTag: 'dungeon' }],
+  ])('cannot be given %s', async (_, changes) => {
+    await expectDenied(updateDoc(await seedScreenshot(liveViewing, 'tenant'), changes));
+  });
 
   test('cannot be retagged by the host', async () => {
     await expectDenied(updateDoc(await seedScreenshot(liveViewing, 'host'), { roomTag: 'study' }));

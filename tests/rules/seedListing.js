@@ -5,13 +5,17 @@ import {
   toMediaFields,
 } from '../fixtures/propertyDocuments.js';
 
-/** Seeds an active property with two uploaded photos, a floorplan and one accepted tenant. */
-export async function seedListing(rules, ownerFields = {}) {
-  const [ownerId, tenantId, otherUserId] = await Promise.all([
-    rules.createUser({ role: 'landlord', ...ownerFields }),
-    rules.createUser({ role: 'tenant' }),
-    rules.createUser({ role: 'landlord' }),
-  ]);
+/**
+ * Seeds an active property with two uploaded photos, a floorplan and one accepted tenant.
+ * `userIds` is keyed `owner`, `tenant`, `otherLandlord` and `signedOut`.
+ */
+export async function seedListing(rules, ownerFields) {
+  const userIds = await rules.seedUsers({
+    owner: { role: 'landlord', ...ownerFields },
+    tenant: { role: 'tenant' },
+    otherLandlord: { role: 'landlord' },
+  });
+  const { owner: ownerId, tenant: tenantId } = userIds;
   const propertyId = randomUUID();
   const photos = [0, 1].map((order) => buildMediaRecord({ ownerId, propertyId, order }));
   const floorplan = buildMediaRecord({ ownerId, propertyId, kind: 'floorplan' });
@@ -25,5 +29,5 @@ export async function seedListing(rules, ownerFields = {}) {
     [`propertyAccess/${propertyId}_${tenantId}`]: { propertyId, tenantId },
     ...Object.fromEntries(mediaDocuments),
   });
-  return { ownerId, tenantId, otherUserId, signedOutId: null, propertyId, photos, floorplan };
+  return { userIds: { ...userIds, signedOut: null }, ownerId, propertyId, photos, floorplan };
 }

@@ -1,20 +1,24 @@
 import { randomUUID } from 'node:crypto';
 
 /**
- * Seeds a viewing with a host, two tenants and an uninvited user.
- * `userIds` and `clients` are keyed `host`, `tenant`, `otherTenant` and `stranger`.
+ * Seeds a viewing with a host, two tenants, a tenant who has requested deletion and an uninvited
+ * user. `userIds` and `clients` are keyed by the names below; `clients` also has `signedOut`.
  */
 export async function seedViewingNotes(rules, viewingFields) {
-  const [host, tenant, otherTenant, stranger] = await Promise.all(
-    ['landlord', 'tenant', 'tenant', 'tenant'].map((role) => rules.createUser({ role })),
-  );
-  const userIds = { host, tenant, otherTenant, stranger };
+  const userIds = await rules.seedUsers({
+    host: { role: 'landlord' },
+    tenant: { role: 'tenant' },
+    otherTenant: { role: 'tenant' },
+    deletedTenant: { role: 'tenant', deletionRequestedAt: new Date() },
+    stranger: { role: 'tenant' },
+  });
+  const { host, tenant, otherTenant, deletedTenant } = userIds;
   const viewingId = randomUUID();
   await rules.seedDocuments({
     [`viewings/${viewingId}`]: {
       hostId: host,
       propertyId: 'property',
-      participantIds: [host, tenant, otherTenant],
+      participantIds: [host, tenant, otherTenant, deletedTenant],
       status: 'live',
       endedAt: null,
       ...viewingFields,
@@ -31,8 +35,4 @@ export async function seedViewingNotes(rules, viewingFields) {
 /** The fields of a viewing that ended `elapsedMs` ago. */
 export function buildEndedFields(elapsedMs) {
   return { status: 'ended', endedAt: new Date(Date.now() - elapsedMs) };
-}
-
-export function seedDeletedUser(rules, userId) {
-  return rules.seedDocuments({ [`users/${userId}`]: { deletionRequestedAt: new Date() } });
 }

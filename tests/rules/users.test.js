@@ -1,4 +1,4 @@
-import { test } from '@jest/globals';
+import { beforeAll, test } from '@jest/globals';
 import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
 import {
   DEFAULT_NOTIFICATION_SETTINGS,
@@ -8,64 +8,54 @@ import { expectAllowed, expectDenied, setUpRules } from '../support/rules.js';
 import { createUserFields } from '../support/users.js';
 
 const rules = setUpRules();
+let userIds;
 
-const getProfileReference = (callerId, userId) =>
-  doc(rules.getFirestore(callerId), 'users', userId);
+beforeAll(async () => {
+  userIds = await rules.seedUsers({
+    tenant: { role: 'tenant' },
+    otherTenant: { role: 'tenant' },
+    deletedTenant: { role: 'tenant', deletionRequestedAt: new Date() },
+  });
+});
 
-async function updateOwnProfile(fields, existingFields) {
-  const userId = await rules.createUser({ role: 'tenant', ...existingFields });
-  return updateDoc(getProfileReference(userId, userId), fields);
+/** The profile of `owner` on the client of `user`. */
+function getReference(user, owner = user) {
+  return doc(rules.getFirestore(userIds[user] ?? null), 'users', userIds[owner]);
 }
 
-test('allows a user to read their profile', async () => {
-  const userId = await rules.createUser();
-  await expectAllowed(getDoc(getProfileReference(userId, userId)));
-});
+test('allows a user to read their profile', () => expectAllowed(getDoc(getReference('tenant'))));
 
-test.each([
-  ['another user', 'other-user'],
-  ['a signed-out user', null],
-])('denies a profile read from %s', async (_, callerId) => {
-  await expectDenied(getDoc(getProfileReference(callerId, await rules.createUser())));
-});
+test.each(['otherTenant', 'signedOut'])('denies a profile read from the %s user', (user) =>
+  expectDenied(getDoc(getReference(user, 'tenant'))),
+);
 
-test('denies listing users', async () => {
-  await expectDenied(getDocs(collection(rules.getFirestore(await rules.createUser()), 'users')));
-});
+test('denies listing users', () =>
+  expectDenied(getDocs(collection(rules.getFirestore(userIds.tenant), 'users'))));
 
-test('denies a profile update from another user', async () => {
-  const reference = getProfileReference(await rules.createUser(), await rules.createUser());
-  await expectDenied(updateDoc(reference, { displayName: 'Changed' }));
-});
+test.each(['otherTenant', 'signedOut'])('denies a profile update from the %s user', (user) =>
+  expectDenied(updateDoc(getReference(user, 'tenant'), { displayName: 'Changed' })),
+);
 
-test('denies a profile update from a signed-out user', async () => {
-  const reference = getProfileReference(null, await rules.createUser());
-  await expectDenied(updateDoc(reference, { displayName: 'Changed' }));
-});
+test('denies a client creating its own profile', () =>
+  expectDenied(setDoc(doc(rules.getFirestore('new-user'), 'users/new-user'), createUserFields())));
 
-test('denies a client creating its own profile', async () => {
-  await expectDenied(setDoc(getProfileReference('new-user', 'new-user'), createUserFields()));
-});
-
-test('denies a client deleting its own profile', async () => {
-  const userId = await rules.createUser();
-  await expectDenied(deleteDoc(getProfileReference(userId, userId)));
-});
+test('denies a client deleting its own profile', () =>
+  expectDenied(deleteDoc(getReference('tenant'))));
 
 test.each([
   ['a name of the maximum length', { displayName: 'a'.repeat(DISPLAY_NAME_MAX_LENGTH) }],
   [
-    'a notification switch',
+    'a notification setting',
     { notificationSettings: { ...DEFAULT_NOTIFICATION_SETTINGS, reminders: false } },
   ],
-])('allows a user to write %s', async (_, fields) => {
-  await expectAllowed(updateOwnProfile(fields));
-});
+])('allows a user to write %s', (_, fields) =>
+  expectAllowed(updateDoc(getReference('tenant'), fields)),
+);
 
-test('allows an avatar key under the user’s own prefix', async () => {
-  const userId = await rules.createUser();
-  const avatarKey = `users/${userId}/avatar/file-1`;
-  await expectAllowed(updateDoc(getProfileReference(userId, userId), { avatarKey }));
+test('allows an avatar key under the user’s own prefix', () => {
+  const avatarKey = `users/${userIds.tenant}/avatar/file-1`;
+
+  return expectAllowed(updateDoc(getReference('tenant'), { avatarKey }));
 });
 
 test.each([
@@ -76,14 +66,16 @@ test.each([
   ['a blank name', { displayName: '   ' }],
   ['a name over the maximum length', { displayName: 'a'.repeat(DISPLAY_NAME_MAX_LENGTH + 1) }],
   ['another user’s avatar key', { avatarKey: 'users/other-user/avatar/file-1' }],
-  ['an unknown notification switch', { 'notificationSettings.offers': true }],
-  ['a notification switch that is not a boolean', { 'notificationSettings.reminders': 'yes' }],
-])('denies a user writing %s', async (_, fields) => {
-  await expectDenied(updateOwnProfile(fields));
-});
+  ['an unknown notification setting', { 'notificationSettings.offers': true }],
+])('denies a user writing %s', (_, fields) =>
+  expectDenied(updateDoc(getReference('tenant'), fields)),
+);
 
-test('denies a profile update once deletion is requested', async () => {
-  await expectDenied(
-    updateOwnProfile({ displayName: 'Back' }, { deletionRequestedAt: new Date() }),
-  );
-});
+test.each(Object.keys(DEFAULT_NOTIFICATION_SETTINGS))(
+  'denies a %s setting that is not a boolean',
+  (setting) =>
+    expectDenied(updateDoc(getReference('tenant'), { [`notificationSettings.${setting}`]: 'yes' })),
+);
+
+test('denies a profile update once deletion is requested', () =>
+  expectDenied(updateDoc(getReference('deletedTenant'), { displayName: 'Changed' })));

@@ -1,5 +1,4 @@
 import { expect, test } from '@jest/globals';
-import { setLogLevel } from 'firebase/firestore';
 import { createMessages, createThread } from '../fixtures/notes.js';
 import { createTestContext } from '../support/context.js';
 import { startTestDevice } from '../support/devices.js';
@@ -7,9 +6,6 @@ import { createTestUser } from '../support/users.js';
 import { waitForQueryData, waitUntil } from '../support/waitUntil.js';
 
 const context = createTestContext();
-
-// The SDK logs every denial, and these tests expect them.
-setLogLevel('silent');
 
 async function startThreadDevice() {
   const landlord = await createTestUser(context, { role: 'landlord' });

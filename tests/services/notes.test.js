@@ -1,5 +1,4 @@
 import { describe, expect, test } from '@jest/globals';
-import { setLogLevel } from 'firebase/firestore';
 import { getFeedbackId } from '../../functions/domain/notes.js';
 import { createWriteCommitter } from '../../src/services/core/commitWrites.js';
 import { createEntryWriter } from '../../src/services/outbox/writeEntry.js';
@@ -10,9 +9,6 @@ import { startViewingDevice } from './startViewingDevice.js';
 const COMMENT = { category: 'noise', sentiment: 'concern', text: 'Some traffic' };
 const QUESTION = { id: 'storage', type: 'yesno' };
 const context = createTestContext();
-
-// The SDK logs every denial, and these tests expect them.
-setLogLevel('silent');
 
 /** Lets the queued writes commit, then restarts with the storage of before their responses. */
 async function commitAndLoseResponses({ device, waitForOutbox }, beforeRestart) {

@@ -1,14 +1,10 @@
 import { expect, jest, test } from '@jest/globals';
-import { setLogLevel } from 'firebase/firestore';
 import { createImageBytes } from '../fixtures/media.js';
 import { createTestContext } from '../support/context.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { startViewingDevice } from './startViewingDevice.js';
 
 const context = createTestContext();
-
-// The SDK logs every denial, and these tests expect them.
-setLogLevel('silent');
 
 async function captureScreenshot({ device, viewing }) {
   const { adapters, screenshots, uploadQueue } = device.services;

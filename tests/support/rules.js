@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { afterAll, beforeAll, expect } from '@jest/globals';
-import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
+import { doc, writeBatch } from 'firebase/firestore';
 import { ROOT_DIRECTORY } from '../../dev/stack/settings.js';
 import { createProjectId } from './projects.js';
 import { stackSettings } from './stack.js';
@@ -19,11 +19,11 @@ export async function expectDenied(operation) {
 
 /** Call at the top of a test file. It loads the real rules into a project without triggers. */
 export function setUpRules({ projectId = createProjectId() } = {}) {
+  // Each client opens its own connection, so one serves all requests of a user.
+  const clients = new Map();
   let environment;
 
   beforeAll(async () => {
-    // The SDK logs every denial, and these tests expect them.
-    setLogLevel('silent');
     environment = await initializeTestEnvironment({
       projectId,
       firestore: {
@@ -47,22 +47,33 @@ export function setUpRules({ projectId = createProjectId() } = {}) {
     });
   }
 
+  function createClient(userId, claims) {
+    const context = userId
+      ? environment.authenticatedContext(userId, claims)
+      : environment.unauthenticatedContext();
+    return context.firestore();
+  }
+
   return {
     seedDocuments,
 
     /** A client for `userId`, or a signed-out one for null. `claims` go into the ID token. */
     getFirestore(userId, claims) {
-      const context = userId
-        ? environment.authenticatedContext(userId, claims)
-        : environment.unauthenticatedContext();
-      return context.firestore();
+      const clientKey = JSON.stringify([userId, claims]);
+      if (!clients.has(clientKey)) clients.set(clientKey, createClient(userId, claims));
+      return clients.get(clientKey);
     },
 
-    /** Seeds a `users` document and returns its ID. */
-    async createUser(fields) {
-      const userId = randomUUID();
-      await seedDocuments({ [`users/${userId}`]: createUserFields(fields) });
-      return userId;
+    /** Seeds a `users` document for each `{ name: fields }`, and resolves to `{ name: userId }`. */
+    async seedUsers(fieldsByName) {
+      const userIds = {};
+      const documents = {};
+      for (const [name, fields] of Object.entries(fieldsByName)) {
+        userIds[name] = randomUUID();
+        documents[`users/${userIds[name]}`] = createUserFields(fields);
+      }
+      await seedDocuments(documents);
+      return userIds;
     },
   };
 }
