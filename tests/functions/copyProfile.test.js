@@ -16,37 +16,44 @@ async function recordProfileChange(context, { userId }, changeProfile) {
   return () => copyProfile.execute({ context, before, after, params: { userId } });
 }
 
-describe.each(['landlord', 'tenant'])('when a %s changes their name and photo', (role) => {
+describe('when a landlord and a tenant change their names and photos', () => {
+  const NEW_FIRST_NAMES = { landlord: 'Robin', tenant: 'Sasha' };
   const context = createTestContext({ isIsolated: true });
+  const oldAvatarKeys = {};
   let history;
-  let oldAvatarKey;
+  let documentText;
 
   beforeAll(async () => {
     history = await createFullHistory(context);
-    const user = history[role];
-    const runTrigger = await recordProfileChange(context, user, async (reference) => {
-      oldAvatarKey = (await getRecord(reference)).avatarKey;
-      await reference.update({ displayName: 'Robin Newname' });
-      await setAvatar(context, user);
+    for (const [role, firstName] of Object.entries(NEW_FIRST_NAMES)) {
+      const runTrigger = await recordProfileChange(context, history[role], async (reference) => {
+        oldAvatarKeys[role] = (await getRecord(reference)).avatarKey;
+        await reference.update({ displayName: `${firstName} Newname` });
+        await setAvatar(context, history[role]);
+      });
+      await runTrigger();
+    }
+    documentText = JSON.stringify(await listAllDocuments(context.firestore));
+  });
+
+  describe.each(Object.entries(NEW_FIRST_NAMES))('the %s', (role, firstName) => {
+    test('has their old name in no document', () => {
+      expect(documentText).not.toContain(history[role].displayName);
     });
-    await runTrigger();
-  });
 
-  test('no document keeps the old name or photo', async () => {
-    const documentText = JSON.stringify(await listAllDocuments(context.firestore));
+    test('has their old photo in no document', () => {
+      expect(documentText).not.toContain(oldAvatarKeys[role]);
+    });
 
-    expect(documentText).not.toContain(history[role].displayName);
-    expect(documentText).not.toContain(oldAvatarKey);
-  });
+    test('is shown in a viewing by their new first name', async () => {
+      const viewing = await getRecord(context.firestore.doc(`viewings/${history.liveViewing.id}`));
 
-  test('a viewing shows the new first name', async () => {
-    const viewing = await getRecord(context.firestore.doc(`viewings/${history.liveViewing.id}`));
+      expect(viewing.participants[history[role].userId].firstName).toBe(firstName);
+    });
 
-    expect(viewing.participants[history[role].userId].firstName).toBe('Robin');
-  });
-
-  test('the old photo and its thumbnail are removed', async () => {
-    expect(await context.objectStore.listKeys(oldAvatarKey)).toEqual([]);
+    test('no longer has the old photo or its thumbnail stored', async () => {
+      expect(await context.objectStore.listKeys(oldAvatarKeys[role])).toEqual([]);
+    });
   });
 });
 

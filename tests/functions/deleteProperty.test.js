@@ -13,11 +13,15 @@ import { createTestUser } from '../support/users.js';
 const context = createTestContext();
 const readDocument = (path) => getRecord(context.firestore.doc(path));
 
-async function setUpProperty({ viewingStatus } = {}) {
+async function setUpProperty({ viewingStatus, ...propertyOptions } = {}) {
   const landlord = await createTestUser(context);
   const tenant = await createTestUser(context, { role: 'tenant' });
   const ownerId = landlord.userId;
-  const property = await createActiveProperty(context, { ownerId, floorplanCount: 1 });
+  const property = await createActiveProperty(context, {
+    ownerId,
+    photoCount: 1,
+    ...propertyOptions,
+  });
   const viewing =
     viewingStatus &&
     (await createViewing(context, {
@@ -33,7 +37,10 @@ async function setUpProperty({ viewingStatus } = {}) {
 
 describe('deleteProperty', () => {
   test('deletes the property, its media, files and questionnaire', async () => {
-    const { landlord, property, input, getListing } = await setUpProperty();
+    const { landlord, property, input, getListing } = await setUpProperty({
+      photoCount: 2,
+      floorplanCount: 1,
+    });
     await context.firestore.doc(`questionnaires/${property.id}`).set({ questions: [] });
 
     await callFunction(landlord, 'deleteProperty', input);
@@ -44,7 +51,7 @@ describe('deleteProperty', () => {
     expect(await listRecords(uploads)).toEqual([]);
   });
 
-  test('leaves the owner’s other property whole', async () => {
+  test('leaves the owner’s other property unchanged', async () => {
     const { landlord, input } = await setUpProperty();
     const ownerId = landlord.userId;
     const otherProperty = await createActiveProperty(context, { ownerId });
@@ -56,16 +63,24 @@ describe('deleteProperty', () => {
     expect(listing.fileIds).toHaveLength(2);
   });
 
-  test('cancels a scheduled viewing and ends the tenant’s access', async () => {
-    const { landlord, tenant, viewing, input } = await setUpProperty({
-      viewingStatus: 'scheduled',
-    });
+  test('cancels a scheduled viewing', async () => {
+    const { landlord, viewing, input } = await setUpProperty({ viewingStatus: 'scheduled' });
 
     await callHandler(context, landlord, 'deleteProperty', input);
 
     expect((await readDocument(`viewings/${viewing.id}`)).status).toBe('cancelled');
-    expect(await readDocument(`propertyAccess/${input.propertyId}_${tenant.userId}`)).toBeNull();
   });
+
+  test.each(['scheduled', 'ended'])(
+    'ends the access of the tenant of a viewing that is %s',
+    async (viewingStatus) => {
+      const { landlord, tenant, input } = await setUpProperty({ viewingStatus });
+
+      await callHandler(context, landlord, 'deleteProperty', input);
+
+      expect(await readDocument(`propertyAccess/${input.propertyId}_${tenant.userId}`)).toBeNull();
+    },
+  );
 
   test('keeps a past viewing with the cover that its reports show', async () => {
     const { landlord, viewing, input } = await setUpProperty({ viewingStatus: 'ended' });

@@ -1,14 +1,11 @@
 import { describe, expect, test } from '@jest/globals';
+import { listRecords } from '../../functions/src/core/documents.js';
 import { consumeRateLimit } from '../../functions/src/core/rateLimit.js';
 import {
   NOTIFICATION_RATE_LIMIT,
   NOTIFICATION_RETRY_DELAY_MS,
 } from '../../functions/src/notifications/notificationQueue.js';
 import { notifyInviteReply } from '../../functions/src/notifications/triggers.js';
-import { createViewing } from '../fixtures/viewings.js';
-import { callFunction } from '../support/functions.js';
-import { callHandler } from '../support/handlers.js';
-import { listMail, setMailBehavior, waitForMail } from '../support/mail.js';
 import {
   createUsers,
   disableSetting,
@@ -16,6 +13,10 @@ import {
   runSweepAfter,
   runWithTrigger,
 } from '../fixtures/notifications.js';
+import { createViewing } from '../fixtures/viewings.js';
+import { callFunction } from '../support/functions.js';
+import { callHandler } from '../support/handlers.js';
+import { listMail, setMailBehavior, waitForMail } from '../support/mail.js';
 
 async function createOpenInvite({ context, landlord, tenant }) {
   const fields = { hostId: landlord.userId, invites: [{ email: tenant.email }] };
@@ -41,7 +42,7 @@ describe('an invite reply', () => {
     expect(mail.subject).toMatch(/^Tom Okafor accepted your invitation/);
   });
 
-  test('says so when the invitee declines', async () => {
+  test('has “declined” in its subject when the invitee declines', async () => {
     const users = await createUsers();
 
     await replyToInvite(users, 'declined');
@@ -82,24 +83,25 @@ describe('an invite reply', () => {
     expect(await listSubjects(users.landlord)).toHaveLength(1);
   });
 
-  test('is dropped after three refusals', async () => {
+  test('is dropped at the third refusal', async () => {
     const users = await createUsers();
+    const listJobs = () => listRecords(users.context.firestore.collection('notifications'));
     await setMailBehavior(users.landlord.email, { isRefused: true });
-
     await replyToInvite(users);
     await runSweepAfter(users.context, NOTIFICATION_RETRY_DELAY_MS);
+    expect(await listJobs()).toMatchObject([{ attemptCount: 2 }]);
+
     await runSweepAfter(users.context, NOTIFICATION_RETRY_DELAY_MS);
 
-    expect((await users.context.firestore.collection('notifications').get()).size).toBe(0);
+    expect(await listJobs()).toEqual([]);
   });
 
   test('is not e-mailed beyond the recipient’s daily limit', async () => {
     const users = await createUsers();
-    const count = NOTIFICATION_RATE_LIMIT.maxCount;
     await consumeRateLimit(users.context, {
       ...NOTIFICATION_RATE_LIMIT,
       userId: users.landlord.userId,
-      count,
+      count: NOTIFICATION_RATE_LIMIT.maxCount,
     });
 
     await replyToInvite(users);

@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from '@jest/globals';
 import { IMAGE_MAX_BYTES, PDF_MAX_BYTES } from '../../functions/domain/media.js';
-import { createStorageKey, getUserPrefix } from '../../functions/domain/storageKeys.js';
+import { createStorageKey } from '../../functions/domain/storageKeys.js';
 import { getRecord } from '../../functions/src/core/documents.js';
 import { getUploadReference } from '../../functions/src/media/storedFiles.js';
 import { UPLOAD_RATE_LIMIT } from '../../functions/src/media/uploadMedia.js';
-import { createImageBytes, createPdfBytes, storeFile } from '../fixtures/media.js';
+import {
+  createImageBytes,
+  createPdfBytes,
+  listUserObjectKeys,
+  storeFile,
+} from '../fixtures/media.js';
 import {
   createHeicHeaderBytes,
   createProtectedPdfBytes,
@@ -29,7 +34,6 @@ function createKey(kind, fields) {
   return createStorageKey({ kind, ownerId: landlord.userId, ...ids, ...fields });
 }
 
-const listStoredKeys = () => context.objectStore.listKeys(getUserPrefix(landlord.userId));
 const updateUser = (fields) => context.firestore.doc(`users/${landlord.userId}`).update(fields);
 
 function expectRefusal(request, code) {
@@ -44,7 +48,10 @@ describe('an accepted file', () => {
   test('is stored with a thumbnail before its property exists', async () => {
     const storageKey = createKey('photo');
     await uploadBytes(landlord, storageKey, jpegBytes);
-    expect(await listStoredKeys()).toEqual([storageKey, `${storageKey}.thumbnail`]);
+    expect(await listUserObjectKeys(context, landlord)).toEqual([
+      storageKey,
+      `${storageKey}.thumbnail`,
+    ]);
   });
 
   test('is described in the response and in its uploads record', async () => {
@@ -66,13 +73,13 @@ describe('an accepted file', () => {
     expect(await uploadBytes(landlord, storageKey, otherBytes)).toEqual(firstResult);
   });
 
-  test('is stored once by two calls at the same time', async () => {
+  test('is stored when two calls upload it concurrently', async () => {
     const upload = { storageKey: createKey('photo'), bytes: jpegBytes };
     await Promise.all([storeFile(context, upload), storeFile(context, upload)]);
-    expect(await listStoredKeys()).toHaveLength(2);
+    expect(await listUserObjectKeys(context, landlord)).toHaveLength(2);
   });
 
-  test('keeps its fileId to itself', async () => {
+  test('reserves its fileId against every other key', async () => {
     const fileId = randomUUID();
     await uploadBytes(landlord, createKey('photo', { fileId }), jpegBytes);
     const request = uploadBytes(landlord, createKey('avatar', { fileId }), jpegBytes);
@@ -86,7 +93,7 @@ describe.each([
 ])('a $kind', ({ kind, bytes, maxBytes }) => {
   test(`of ${maxBytes} bytes is accepted`, async () => {
     await uploadBytes(landlord, createKey(kind), padBytes(bytes, maxBytes));
-    expect(await listStoredKeys()).toHaveLength(2);
+    expect(await listUserObjectKeys(context, landlord)).toHaveLength(2);
   });
 
   test('one byte larger is refused with its size and the limit', async () => {
@@ -107,13 +114,13 @@ describe('content', () => {
     ['a PDF as a photo', 'file-format-unsupported', pdfBytes],
   ])('refuses %s with %s and stores nothing', async (_, expectedCode, bytes) => {
     await expectRefusal(uploadBytes(landlord, createKey('photo'), bytes), expectedCode);
-    expect(await listStoredKeys()).toEqual([]);
+    expect(await listUserObjectKeys(context, landlord)).toEqual([]);
   });
 
   test('refuses HEIC and names the format', async () => {
     await expect(
       uploadBytes(landlord, createKey('photo'), createHeicHeaderBytes()),
-    ).rejects.toMatchObject({ details: { format: 'heic' } });
+    ).rejects.toMatchObject({ code: 'file-format-unsupported', details: { format: 'heic' } });
   });
 
   test('refuses a PDF that needs a password', async () => {
@@ -131,7 +138,7 @@ describe('authorisation', () => {
     await expectRefusal(request, 'unauthenticated');
   });
 
-  test('refuses a key that climbs out of its directory', async () => {
+  test('refuses a key with a path traversal', async () => {
     const request = uploadBytes(landlord, `users/${landlord.userId}/avatar/../../x`, jpegBytes);
     await expectRefusal(request, 'invalid-argument');
   });
@@ -189,6 +196,6 @@ describe('authorisation', () => {
   test('leaves nothing when the account is deleted after authorisation', async () => {
     await updateUser({ deletionRequestedAt: new Date() });
     await expectRefusal(storeFile(context, { storageKey: createKey('photo') }), 'account-deleted');
-    expect(await listStoredKeys()).toEqual([]);
+    expect(await listUserObjectKeys(context, landlord)).toEqual([]);
   });
 });

@@ -46,7 +46,7 @@ describe.each([...HOST_FUNCTIONS, ...INVITEE_FUNCTIONS])('%s', (name) => {
     const idField = 'viewingId' in inputs[name] ? 'viewingId' : 'inviteId';
 
     await expect(
-      testbed.call(testbed.host, name, { ...inputs[name], [idField]: 'a/b/c' }),
+      testbed.callAsHost(name, { ...inputs[name], [idField]: 'a/b/c' }),
     ).rejects.toMatchObject({ code: 'invalid-argument' });
   });
 });

@@ -11,7 +11,7 @@ import { waitForQueryData, waitUntil } from '../support/waitUntil.js';
 
 const context = createTestContext();
 
-async function startUser() {
+async function startUserDevice() {
   const user = await createTestUser(context);
   const device = await startTestDevice(user);
   const getProfile = () => getRecord(context.firestore.doc(`users/${user.userId}`));
@@ -19,7 +19,7 @@ async function startUser() {
 }
 
 test('a new photo replaces the old one, whose file is removed', async () => {
-  const { user, device, getProfile } = await startUser();
+  const { user, device, getProfile } = await startUserDevice();
   const oldAvatarKey = await setAvatar(context, user);
   const { account, adapters, mediaImporter } = device.services;
   const uri = await adapters.fileSystem.writeTemporaryFile(await createImageBytes());
@@ -32,7 +32,7 @@ test('a new photo replaces the old one, whose file is removed', async () => {
 });
 
 test('saving only a name keeps the photo', async () => {
-  const { user, device, getProfile } = await startUser();
+  const { user, device, getProfile } = await startUserDevice();
   const avatarKey = await setAvatar(context, user);
 
   await device.services.account.saveProfile({ displayName: 'Łucja Őri' });
@@ -41,7 +41,7 @@ test('saving only a name keeps the photo', async () => {
 });
 
 test('the photo can be removed', async () => {
-  const { user, device, getProfile } = await startUser();
+  const { user, device, getProfile } = await startUserDevice();
   await setAvatar(context, user);
 
   await device.services.account.saveProfile({ displayName: user.displayName, avatarFile: null });
@@ -49,8 +49,8 @@ test('the photo can be removed', async () => {
   expect((await getProfile()).avatarKey).toBeNull();
 });
 
-test('a switch changes only its own setting', async () => {
-  const { device, getProfile } = await startUser();
+test('changing one notification setting keeps the others', async () => {
+  const { device, getProfile } = await startUserDevice();
 
   await device.services.account.setNotificationSetting('reportReady', false);
 
@@ -63,18 +63,19 @@ test('a switch changes only its own setting', async () => {
 });
 
 test('cancelling a viewing removes its reminder', async () => {
-  const { user, device } = await startUser();
+  const { user, device } = await startUserDevice();
   const { listScheduled } = device.services.adapters.localNotifications.controls;
   const { id: viewingId } = await createViewing(context, { hostId: user.userId });
   await waitUntil(() => listScheduled().length === 1);
 
   await callHandler(context, user, 'cancelViewing', { viewingId });
 
-  await expect(waitUntil(() => listScheduled().length === 0)).resolves.toBe(true);
+  await waitUntil(() => listScheduled().length !== 1);
+  expect(listScheduled()).toEqual([]);
 });
 
 test('a wrong password deletes nothing', async () => {
-  const { device, getProfile } = await startUser();
+  const { device, getProfile } = await startUserDevice();
 
   const deletion = device.services.account.deleteMyData({
     confirmation: 'DELETE',
@@ -86,7 +87,7 @@ test('a wrong password deletes nothing', async () => {
 });
 
 test('deleting on one phone signs another out and clears it', async () => {
-  const { user, device } = await startUser();
+  const { user, device } = await startUserDevice();
   const otherDevice = await startTestDevice(user);
   await waitForQueryData(otherDevice.services.profile.observeProfile());
   const listUserKeys = () =>

@@ -1,20 +1,17 @@
 import { readdir, readFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { beforeEach, describe, expect, test } from '@jest/globals';
-import { createMediaAdapters } from '../../dev/node/mediaAdapters.js';
-import { createStorageKey, getUserPrefix } from '../../functions/domain/storageKeys.js';
-import { createImageBytes } from '../fixtures/media.js';
+import { createStorageKey } from '../../functions/domain/storageKeys.js';
+import { createImageBytes, listUserObjectKeys } from '../fixtures/media.js';
 import { createTransparentImageBytes, readCornerColors } from '../fixtures/mediaFormats.js';
 import { createActiveProperty } from '../fixtures/properties.js';
 import { createTestContext } from '../support/context.js';
 import { startTestDevice } from '../support/devices.js';
-import { startObjectStoreOutage } from '../support/mediaRequests.js';
+import { startObjectStoreOutage, uploadFile } from '../support/mediaRequests.js';
 import { createTestUser } from '../support/users.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const context = createTestContext();
 const jpegBytes = await createImageBytes();
-const { uploadFile } = createMediaAdapters({ directory: tmpdir(), isOnline: () => true });
 
 let landlord;
 let device;
@@ -39,11 +36,13 @@ function waitForStatus(storageKey, status) {
 }
 
 const waitForUpload = (storageKey) => waitForStatus(storageKey, 'uploaded');
-const listStoredKeys = () => context.objectStore.listKeys(getUserPrefix(landlord.userId));
 
 async function expectStoredOnce(storageKey) {
   await waitForUpload(storageKey);
-  expect(await listStoredKeys()).toEqual([storageKey, `${storageKey}.thumbnail`]);
+  expect(await listUserObjectKeys(context, landlord)).toEqual([
+    storageKey,
+    `${storageKey}.thumbnail`,
+  ]);
 }
 
 beforeEach(async () => {
@@ -54,7 +53,7 @@ beforeEach(async () => {
   });
 });
 
-test('a transparent floorplan comes back from its URL as black on white', async () => {
+test('a transparent floorplan is served as black on white', async () => {
   const bytes = await createTransparentImageBytes();
   const storageKey = await enqueueFile({ kind: 'floorplan', bytes });
   await waitForUpload(storageKey);
@@ -72,7 +71,7 @@ test('cancelling a finished upload removes it from the server', async () => {
   await device.services.uploadQueue.cancel(storageKey);
 
   await waitUntil(() => device.services.uploadQueue.getState().removalKeys.length === 0);
-  expect(await listStoredKeys()).toEqual([]);
+  expect(await listUserObjectKeys(context, landlord)).toEqual([]);
 });
 
 describe('a file is stored once', () => {
@@ -118,7 +117,7 @@ describe('a file is stored once', () => {
     await expectStoredOnce(storageKey);
   });
 
-  test('when it is queued offline, the app restarts and the network flaps', async () => {
+  test('when it is queued offline, and the app restarts and reconnects three times', async () => {
     await device.setOnline(false);
     const storageKey = await enqueueFile();
     await device.restart();

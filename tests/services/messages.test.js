@@ -57,12 +57,14 @@ test('pages through messages that share one timestamp without a gap or a repeat'
 
   await history.loadOlder();
 
-  expect(new Set(history.getState().data.map(({ body }) => body)).size).toBe(22);
-  expect(history.getState()).toMatchObject({ data: { length: 22 }, hasOlder: false });
+  const { data: messages, hasOlder } = history.getState();
+  expect(messages).toHaveLength(22);
+  expect(new Set(messages.map(({ body }) => body)).size).toBe(22);
+  expect(hasOlder).toBe(false);
 });
 
 test('keeps a draft across a restart', async () => {
-  const { device } = await startThreadDevice();
+  const device = await startTestDevice(await createTestUser(context));
   await waitUntil(() => device.services.composerDrafts.getState().isRestored);
   device.services.composerDrafts.setDraft('message:thread', { text: 'Half a sen' });
 

@@ -1,22 +1,15 @@
 import { describe, expect, test } from '@jest/globals';
 import { getErrorMessage } from '../../src/utils/errorMessages/index.js';
-import { createActiveProperty } from '../fixtures/properties.js';
-import { createPhotoFiles, openEditor } from '../fixtures/propertyEditor.js';
+import { createPhotoFiles } from '../fixtures/propertyEditor.js';
 import { createTestContext } from '../support/context.js';
-import { startTestDevice } from '../support/devices.js';
-import { createTestUser } from '../support/users.js';
 import { waitUntil } from '../support/waitUntil.js';
+import { startEditorDevice } from './startEditorDevice.js';
 
 const context = createTestContext();
 
-async function setUpEditor(deviceOptions) {
-  const device = await startTestDevice(await createTestUser(context), deviceOptions);
-  return { device, editor: await openEditor(device) };
-}
-
 describe('a draft on the device', () => {
   test('returns after a restart with its values and files', async () => {
-    const { device, editor } = await setUpEditor();
+    const { device, editor } = await startEditorDevice(context);
     await editor.setValues({ rentAmount: '12.34.' });
     await editor.addFiles('photo', await createPhotoFiles(2));
     const draftBeforeRestart = editor.getDraft();
@@ -29,9 +22,7 @@ describe('a draft on the device', () => {
   });
 
   test('is dropped at the next start when nothing was changed', async () => {
-    const landlord = await createTestUser(context);
-    const property = await createActiveProperty(context, { ownerId: landlord.userId });
-    const editor = await openEditor(await startTestDevice(landlord), property);
+    const { editor } = await startEditorDevice(context, { storedProperty: { photoCount: 1 } });
 
     await editor.restartApp();
 
@@ -39,13 +30,13 @@ describe('a draft on the device', () => {
   });
 
   test('counts as unsent, so that sign-out asks first', async () => {
-    const { device } = await setUpEditor();
+    const { device } = await startEditorDevice(context);
 
     expect(device.services.propertyDrafts.unsent.getState().count).toBe(1);
   });
 
   test('withdraws its pending save when a value changes', async () => {
-    const { device, editor } = await setUpEditor();
+    const { device, editor } = await startEditorDevice(context);
     await device.setOnline(false);
     await editor.save('draft');
 
@@ -55,7 +46,7 @@ describe('a draft on the device', () => {
   });
 
   test('keeps its pending save when the form reports the same values', async () => {
-    const { device, editor } = await setUpEditor();
+    const { device, editor } = await startEditorDevice(context);
     await device.setOnline(false);
     await editor.save('draft');
 
@@ -67,7 +58,7 @@ describe('a draft on the device', () => {
 
 describe('picking files', () => {
   test('adds the valid photos and names the empty one', async () => {
-    const { editor } = await setUpEditor();
+    const { editor } = await startEditorDevice(context);
     const emptyFile = { name: 'empty.jpg', bytes: Buffer.alloc(0) };
 
     await editor.addFiles('photo', [emptyFile, ...(await createPhotoFiles(3))]);
@@ -79,7 +70,7 @@ describe('picking files', () => {
   });
 
   test('adds 2 of 5 photos to a draft with 18, and names the limit', async () => {
-    const { editor } = await setUpEditor();
+    const { editor } = await startEditorDevice(context);
     await editor.addFiles('photo', await createPhotoFiles(18));
 
     await editor.addFiles('photo', await createPhotoFiles(5));
@@ -96,10 +87,13 @@ describe('picking files', () => {
     let pendingFiles = [];
     const filePicker = {
       setSelection() {},
-      pickFiles: () => new Promise(() => (isPickerOpen = true)),
+      pickFiles() {
+        isPickerOpen = true;
+        return new Promise(() => {});
+      },
       getPendingFiles: async () => pendingFiles,
     };
-    const { device, editor } = await setUpEditor({ adapters: { filePicker } });
+    const { device, editor } = await startEditorDevice(context, { adapters: { filePicker } });
     editor.addFiles('photo', []);
     await waitUntil(() => isPickerOpen);
     const uri = await device.services.adapters.fileSystem.writeTemporaryFile(bytes);

@@ -9,7 +9,11 @@ const context = createTestContext();
 
 async function startDeviceWithCachedProperty() {
   const landlord = await createTestUser(context);
-  await createActiveProperty(context, { ownerId: landlord.userId, title: 'Brick loft' });
+  await createActiveProperty(context, {
+    ownerId: landlord.userId,
+    photoCount: 1,
+    title: 'Brick loft',
+  });
   const device = await startTestDevice(landlord);
   await waitForQueryData(device.services.properties.observeProperties());
   return { landlord, device };
@@ -44,7 +48,8 @@ test('reports a verified address only with a token that carries the claim', asyn
   const device = await startTestDevice(tenant);
   await context.auth.updateUser(tenant.userId, { emailVerified: true });
 
-  await device.services.authentication.refreshEmailVerification();
+  // Unlike refreshEmailVerification, a reload leaves the renewal of the token to the session.
+  await device.firebase.auth.currentUser.reload();
   await waitUntil(() => device.services.session.getState().account.isEmailVerified);
 
   const { claims } = await device.firebase.auth.currentUser.getIdTokenResult();
@@ -52,8 +57,8 @@ test('reports a verified address only with a token that carries the claim', asyn
 });
 
 test('signs out when the account is deleted on another device', async () => {
-  const { landlord, device } = await startDeviceWithCachedProperty();
-  const { session } = device.services;
+  const landlord = await createTestUser(context);
+  const { session } = (await startTestDevice(landlord)).services;
 
   await context.firestore.doc(`users/${landlord.userId}`).set({ deletionRequestedAt: new Date() });
 

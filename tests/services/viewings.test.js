@@ -21,19 +21,31 @@ async function createInvitation(tenantOptions) {
 }
 
 describe('a tenant', () => {
-  test('lists and accepts an invite after verifying, without signing out', async () => {
-    const { tenant, viewing, invite } = await createInvitation({ isEmailVerified: false });
+  async function verifyAddress({ userId }, services) {
+    await context.auth.updateUser(userId, { emailVerified: true });
+    await services.authentication.refreshEmailVerification();
+  }
+
+  test('lists an invite only after verifying, without signing out', async () => {
+    const { tenant, invite } = await createInvitation({ isEmailVerified: false });
     const { services } = await startTestDevice(tenant);
     await expect(waitForQueryData(services.invites.observeOpenInvites(10))).rejects.toMatchObject({
       code: 'permission-denied',
     });
 
-    await context.auth.updateUser(tenant.userId, { emailVerified: true });
-    await services.authentication.refreshEmailVerification();
+    await verifyAddress(tenant, services);
 
     const invites = await waitForQueryData(services.invites.observeOpenInvites(10));
     expect(listIds(invites)).toEqual([invite.id]);
+  });
+
+  test('accepts an invite after verifying, without signing out', async () => {
+    const { tenant, viewing, invite } = await createInvitation({ isEmailVerified: false });
+    const { services } = await startTestDevice(tenant);
+    await verifyAddress(tenant, services);
+
     await services.invites.respondToInvite(invite.id, 'accepted');
+
     const viewings = await waitForQueryData(
       services.viewings.observeUpcomingViewings(),
       (data) => data.length > 0,

@@ -7,16 +7,18 @@ export function getFunctionUrl(name) {
 }
 
 /**
- * Calls a function in the emulator, and resolves to its result or rejects with its AppError.
  * @param {object|null} user From `createTestUser`, or null for a signed-out call. Its `idToken`,
  *   if set, is sent in place of a fresh one.
  */
+export async function getAuthorizationHeaders(user) {
+  return user ? { Authorization: `Bearer ${user.idToken ?? (await getIdToken(user))}` } : {};
+}
+
+/** Calls a function in the emulator, and resolves to its result or rejects with its AppError. */
 export async function callFunction(user, name, input = {}) {
-  const headers = { 'Content-Type': 'application/json' };
-  if (user) headers.Authorization = `Bearer ${user.idToken ?? (await getIdToken(user))}`;
   const response = await fetch(getFunctionUrl(name), {
     method: 'POST',
-    headers,
+    headers: { 'Content-Type': 'application/json', ...(await getAuthorizationHeaders(user)) },
     body: JSON.stringify({ data: input }),
   });
   if (!response.headers.get('Content-Type')?.includes('json')) {

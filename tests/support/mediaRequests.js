@@ -1,11 +1,17 @@
+import { tmpdir } from 'node:os';
+import { createMediaAdapters } from '../../dev/node/mediaAdapters.js';
 import { AppError } from '../../functions/domain/errors.js';
-import { getFunctionUrl } from './functions.js';
-import { getIdToken } from './users.js';
+import { getAuthorizationHeaders, getFunctionUrl } from './functions.js';
+
+/** The `uploadFile` adapter of a test device, for a test to wrap. */
+export const { uploadFile } = createMediaAdapters({ directory: tmpdir(), isOnline: () => true });
 
 /** Posts `bytes` to uploadMedia in the emulator, with the conventions of `callFunction`. */
 export async function uploadBytes(user, storageKey, bytes) {
-  const headers = { 'Content-Type': 'application/octet-stream' };
-  if (user) headers.Authorization = `Bearer ${user.idToken ?? (await getIdToken(user))}`;
+  const headers = {
+    'Content-Type': 'application/octet-stream',
+    ...(await getAuthorizationHeaders(user)),
+  };
   const url = `${getFunctionUrl('uploadMedia')}?key=${encodeURIComponent(storageKey)}`;
   const response = await fetch(url, { method: 'POST', headers, body: bytes });
 

@@ -1,9 +1,8 @@
 import { jest } from '@jest/globals';
 import { View } from 'react-native';
-import { createStore } from 'zustand/vanilla';
 import { createFakeCallService } from '../../dev/fakes/fakeCallService.js';
 import { MINUTE_MS } from '../../functions/domain/time.js';
-import { createComposerDrafts } from '../../src/services/outbox/composerDrafts.js';
+import { createFakeHistory, createIdleOutboxServices } from './fakeNoteServices.js';
 import { createFakeLiveQuery } from './fakeServices.js';
 import { renderScreen } from './renderScreen.js';
 
@@ -32,13 +31,12 @@ function createViewingRecord({ startsInMin = -5, ...fields }) {
 
 /** Enough of the notes services for the comments tab of a viewing without comments. */
 function createNoteServices() {
-  const history = createFakeLiveQuery([]);
+  const history = createFakeHistory([]);
   const feedback = createFakeLiveQuery(null);
   return {
     comments: { createCommentHistory: () => history },
     responses: { observeFeedback: () => feedback },
-    outbox: createStore(() => ({ entries: [] })),
-    composerDrafts: createComposerDrafts({ storage: {} }),
+    ...createIdleOutboxServices(),
   };
 }
 

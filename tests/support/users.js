@@ -30,12 +30,11 @@ export async function createTestUser(context, options = {}) {
     isEmailVerified = true,
     displayName = DISPLAY_NAMES[role ?? 'tenant'],
     email = createUniqueEmail(role ?? 'user'),
-    password = TEST_PASSWORD,
   } = options;
 
   const { uid: userId } = await context.auth.createUser({
     email,
-    password,
+    password: TEST_PASSWORD,
     displayName,
     emailVerified: isEmailVerified,
   });
@@ -43,7 +42,15 @@ export async function createTestUser(context, options = {}) {
     const fields = createUserFields({ role, email, displayName });
     await context.firestore.doc(`users/${userId}`).set(fields);
   }
-  return { userId, email, password, displayName, role, isEmailVerified, avatarKey: null };
+  return {
+    userId,
+    email,
+    password: TEST_PASSWORD,
+    displayName,
+    role,
+    isEmailVerified,
+    avatarKey: null,
+  };
 }
 
 /** Signs in on the stack's own project and returns the ID token. */
