@@ -3,6 +3,7 @@ import { createPhotoFiles } from '../fixtures/propertyEditor.js';
 import { createTestContext } from '../support/context.js';
 import { uploadFile } from '../support/mediaRequests.js';
 import { waitUntil } from '../support/waitUntil.js';
+import { serializeStorage } from './serializeStorage.js';
 import { startEditorDevice } from './startEditorDevice.js';
 
 const context = createTestContext();
@@ -26,8 +27,6 @@ async function startInterruptedSave({ status } = {}) {
   });
   return { ...fixture, uploadFileMock };
 }
-
-const serializeStorage = (device) => [...device.storageEntries.values()].join();
 
 describe('an interrupted save', () => {
   test('resumes after a restart and sends only the unfinished file again', async () => {

@@ -4,6 +4,7 @@ import { createTestContext } from '../support/context.js';
 import { startTestDevice } from '../support/devices.js';
 import { createTestUser } from '../support/users.js';
 import { waitForQueryData, waitUntil } from '../support/waitUntil.js';
+import { serializeStorage } from './serializeStorage.js';
 
 const context = createTestContext();
 
@@ -18,8 +19,6 @@ async function startDeviceWithCachedProperty() {
   await waitForQueryData(device.services.properties.observeProperties());
   return { landlord, device };
 }
-
-const serializeStorage = (device) => JSON.stringify([...device.storageEntries]);
 
 test('leaves nothing of a user on the device after sign-out', async () => {
   const { landlord, device } = await startDeviceWithCachedProperty();

@@ -18,10 +18,9 @@ export async function listMail(address) {
   return messages.map((mail) => ({ ...mail, attachments: mail.attachments.map(decodeAttachment) }));
 }
 
-/** Waits for the newest message to `address` whose subject contains or matches `subject`. */
+/** Waits for the newest message to `address` whose subject contains `subject`. */
 export function waitForMail(address, { subject = '' } = {}) {
-  const hasSubject = (mail) =>
-    typeof subject === 'string' ? mail.subject.includes(subject) : subject.test(mail.subject);
+  const hasSubject = (mail) => mail.subject.includes(subject);
   return waitUntil(async () => (await listMail(address)).findLast(hasSubject), {
     description: `mail to ${address} with subject "${subject}"`,
   });
