@@ -28,7 +28,9 @@ export async function scheduleDemoViewing(
 
   const invites = await listViewingInvites(context, viewingId);
   for (const invitee of acceptingInvitees) {
-    const inviteId = invites.find(({ email }) => email === invitee.email).id;
+    const { id: inviteId, isSuppressed } = invites.find(({ email }) => email === invitee.email);
+    // An invitee who has blocked the host cannot respond.
+    if (isSuppressed) continue;
     await callAs(context, invitee, 'respondToInvite', { inviteId, status: 'accepted' });
   }
   return viewingId;
