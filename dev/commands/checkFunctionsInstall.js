@@ -5,6 +5,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { functionDefinitions } from '../../functions/src/registry.js';
 import { runTool } from '../checks/runTool.js';
+import { PROJECT_ID } from '../stack/addresses.js';
 import { runCommand } from '../stack/runCommand.js';
 import { ROOT_DIRECTORY } from '../stack/settings.js';
 
@@ -15,7 +16,7 @@ function discoverFunctionNames(directory) {
   const manifestPath = path.join(directory, 'manifest.json');
   runTool(path.join(directory, 'node_modules/.bin/firebase-functions'), [], {
     cwd: directory,
-    env: { FUNCTIONS_MANIFEST_OUTPUT_PATH: manifestPath, GCLOUD_PROJECT: 'demo-porchlight' },
+    env: { FUNCTIONS_MANIFEST_OUTPUT_PATH: manifestPath, GCLOUD_PROJECT: PROJECT_ID },
   });
   return Object.keys(JSON.parse(readFileSync(manifestPath, 'utf8')).endpoints);
 }

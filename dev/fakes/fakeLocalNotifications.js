@@ -1,6 +1,6 @@
 /**
  * An in-memory `LocalNotifications` (see `src/adapters/account/localNotifications.js`).
- * `controls` stands for the user and the operating system.
+ * `controls` simulates the user and the operating system.
  */
 export function createFakeLocalNotifications({ isGranted = true, isGrantedOnRequest = true } = {}) {
   const scheduledNotifications = new Map();

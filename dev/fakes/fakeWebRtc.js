@@ -63,8 +63,9 @@ export class FakePeerConnection extends EventTarget {
 
   async setRemoteDescription(description) {
     if (this.transceivers.length === 0) description.sdp.split(',').forEach(this.addTransceiver);
-    if (!this.remoteDescription)
+    if (!this.remoteDescription) {
       this.transceivers.forEach(({ receiver }) => this.emit('track', receiver));
+    }
     this.remoteDescription = description;
     if (description.type === 'answer') this.setConnectionState('connected');
   }
@@ -102,8 +103,9 @@ export function createFakeWebRtc() {
     },
     async getUserMedia({ video }) {
       const track = new FakeTrack(video ? 'video' : 'audio', video);
-      if (device.busyKinds.includes(track.kind))
+      if (device.busyKinds.includes(track.kind)) {
         throw new Error(`The ${track.kind} device is busy`);
+      }
       device.tracks.push(track);
       return createStream([track]);
     },

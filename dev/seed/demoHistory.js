@@ -1,7 +1,7 @@
 // A comment is [second of the video, category, sentiment, text], a screenshot [second, room tag],
 // and a message [minutes after the viewing's start, sender, body].
 
-/** The viewings that have ended, with what each person recorded, by person. */
+/** The viewings that have ended, with `notes` and `threads` keyed by the `name` of a demo login. */
 export const PAST_VIEWINGS = [
   {
     home: 'loft',

@@ -6,7 +6,7 @@ import { seedPastViewing } from './seedPastViewing.js';
 import { seedProperty } from './seedProperty.js';
 import { seedUpcomingViewings } from './seedUpcomingViewings.js';
 
-async function createPerson({ context, startDevice }, login) {
+async function createDemoUser({ context, startDevice }, login) {
   const { userId, displayName, email, password, role } = login;
   await context.auth.createUser({ uid: userId, displayName, email, password, emailVerified: true });
   const { services, close } = await startDevice({ email, password });
@@ -14,13 +14,13 @@ async function createPerson({ context, startDevice }, login) {
   return { ...login, services, close };
 }
 
-async function findPerson(context, login) {
-  const user = await getRecord(context.firestore.doc(`users/${login.userId}`));
-  return user && !user.deletionRequestedAt ? login : null;
+async function findDemoUser(context, login) {
+  const profile = await getRecord(context.firestore.doc(`users/${login.userId}`));
+  return profile && !profile.deletionRequestedAt ? login : null;
 }
 
-function indexByName(people) {
-  return Object.fromEntries(people.filter(Boolean).map((person) => [person.name, person]));
+function indexByName(users) {
+  return Object.fromEntries(users.filter(Boolean).map((user) => [user.name, user]));
 }
 
 /**
@@ -31,18 +31,18 @@ function indexByName(people) {
  */
 export async function seedDemoData(stack) {
   const { context } = stack;
-  const people = indexByName(
-    await Promise.all(DEMO_LOGINS.map((login) => createPerson(stack, login))),
+  const users = indexByName(
+    await Promise.all(DEMO_LOGINS.map((login) => createDemoUser(stack, login))),
   );
 
-  for (const demoHome of DEMO_HOMES) await seedProperty(people.landlord.services, demoHome);
-  for (const pastViewing of PAST_VIEWINGS) await seedPastViewing(context, people, pastViewing);
-  await seedUpcomingViewings(context, people);
-  await Promise.all(Object.values(people).map((person) => person.close()));
+  for (const demoHome of DEMO_HOMES) await seedProperty(users.landlord.services, demoHome);
+  for (const pastViewing of PAST_VIEWINGS) await seedPastViewing(context, users, pastViewing);
+  await seedUpcomingViewings(context, users);
+  await Promise.all(Object.values(users).map((user) => user.close()));
 }
 
 /** Brings the upcoming viewings of saved demo data up to date, however old it is. */
 export async function refreshDemoData({ context }) {
-  const people = await Promise.all(DEMO_LOGINS.map((login) => findPerson(context, login)));
-  await seedUpcomingViewings(context, indexByName(people));
+  const users = await Promise.all(DEMO_LOGINS.map((login) => findDemoUser(context, login)));
+  await seedUpcomingViewings(context, indexByName(users));
 }

@@ -45,11 +45,11 @@ async function recordNotes({ services }, { home, viewing, notes }) {
   );
 }
 
-/** Each person has read up to their own last message. */
-async function seedThread(context, people, { members, startsAt, messages }) {
-  const { threadId } = await people.landlord.services.threads.openThread(members);
+/** Each user has read up to their own last message. */
+async function seedThread(context, users, { members, startsAt, messages }) {
+  const { threadId } = await users.landlord.services.threads.openThread(members);
   for (const [offsetMin, senderName, body] of messages) {
-    const { userId: senderId, services } = people[senderName];
+    const { userId: senderId, services } = users[senderName];
     const createdAt = startsAt + offsetMin * MINUTE_MS;
     // Written as the server, because the rules let a phone send a message only at the present time.
     await context.firestore
@@ -60,12 +60,12 @@ async function seedThread(context, people, { members, startsAt, messages }) {
 }
 
 /** Plays one of PAST_VIEWINGS from invitation to End, with the server's clock set to its day. */
-export async function seedPastViewing(context, people, pastViewing) {
+export async function seedPastViewing(context, users, pastViewing) {
   const { home, daysAgo, hour, durationMin, shownRooms, notes, threads } = pastViewing;
-  const host = people.landlord;
+  const host = users.landlord;
   const tenants = Object.keys(notes)
-    .map((name) => people[name])
-    .filter((person) => person !== host);
+    .map((name) => users[name])
+    .filter((user) => user !== host);
   const startsAt = set(subDays(Date.now(), daysAgo), {
     hours: hour,
     minutes: 30,
@@ -81,13 +81,13 @@ export async function seedPastViewing(context, people, pastViewing) {
     acceptingInvitees: tenants,
     time: { startsAt, durationMin: 30 },
   });
-  for (const person of [host, ...tenants]) {
-    await callAs(getContextAt(startsAt), person, 'getVideoToken', { viewingId });
+  for (const user of [host, ...tenants]) {
+    await callAs(getContextAt(startsAt), user, 'getVideoToken', { viewingId });
   }
   const viewing = { id: viewingId, propertyId: getDemoPropertyId(home) };
   await Promise.all(
-    Object.entries(notes).map(([name, personNotes]) =>
-      recordNotes(people[name], { home, viewing, notes: personNotes }),
+    Object.entries(notes).map(([name, userNotes]) =>
+      recordNotes(users[name], { home, viewing, notes: userNotes }),
     ),
   );
   const hostPresence = getViewingReference(context, viewingId)
@@ -100,9 +100,9 @@ export async function seedPastViewing(context, people, pastViewing) {
     const members = {
       propertyId: viewing.propertyId,
       landlordId: host.userId,
-      tenantId: people[tenantName].userId,
+      tenantId: users[tenantName].userId,
     };
-    await seedThread(context, people, { members, startsAt, messages });
+    await seedThread(context, users, { members, startsAt, messages });
   }
   await waitForState(
     host.services.reports.observeViewingReports(viewingId),

@@ -40,7 +40,7 @@ const UPCOMING_VIEWINGS = [
   },
 ];
 
-async function ensureViewing(context, people, { home, acceptingNames, getTime, isCurrent }) {
+async function ensureViewing(context, users, { home, acceptingNames, getTime, isCurrent }) {
   const { firestore } = context;
   const now = context.getNow();
   const propertyId = getDemoPropertyId(home);
@@ -50,7 +50,7 @@ async function ensureViewing(context, people, { home, acceptingNames, getTime, i
   );
   if (property?.status !== 'active' || viewings.some((viewing) => isCurrent(viewing, now))) return;
 
-  const host = people.landlord;
+  const host = users.landlord;
   const time = getTime(now);
   // Moving a missed viewing keeps the sweep from adding a cancelled one at every start.
   const missedViewing = viewings.find(
@@ -65,8 +65,8 @@ async function ensureViewing(context, people, { home, acceptingNames, getTime, i
     return;
   }
 
-  const invitees = [people.tenant, people.secondTenant].filter(Boolean);
-  const acceptingInvitees = acceptingNames.map((name) => people[name]).filter(Boolean);
+  const invitees = [users.tenant, users.secondTenant].filter(Boolean);
+  const acceptingInvitees = acceptingNames.map((name) => users[name]).filter(Boolean);
   if (invitees.length === 0) return;
   await scheduleDemoViewing(context, { home, host, invitees, acceptingInvitees, time });
 }
@@ -75,8 +75,8 @@ async function ensureViewing(context, people, { home, acceptingNames, getTime, i
  * Provides a viewing that can be joined now and an invitation that the first tenant has yet to
  * answer. It skips whatever needs a demo account or property that has been deleted or archived.
  */
-export async function seedUpcomingViewings(context, people) {
+export async function seedUpcomingViewings(context, users) {
   for (const upcomingViewing of UPCOMING_VIEWINGS) {
-    await ensureViewing(context, people, upcomingViewing);
+    await ensureViewing(context, users, upcomingViewing);
   }
 }

@@ -17,12 +17,12 @@ export function hasDemoData(settings) {
 
 /** Seeds an empty stack, or brings saved demo data up to date. */
 export async function prepareDemoData(settings) {
-  const tools = {
+  const stack = {
     context: createLocalContext(settings),
     startDevice: (login) => startNodeDevice({ addresses: settings, login }),
   };
-  if (hasDemoData(settings)) return refreshDemoData(tools);
+  if (hasDemoData(settings)) return refreshDemoData(stack);
 
-  await seedDemoData(tools);
+  await seedDemoData(stack);
   await writeFile(getMarkerPath(settings), '');
 }

@@ -47,7 +47,7 @@ export async function startPreview({ name, ports }, { isProduction = false } = {
       NODE_ENV: isProduction ? 'production' : 'development',
     },
     logPath: path.join(OUTPUT_DIRECTORY, `${name}-preview.log`),
-    readyPattern: /Waiting on|is waiting on/,
+    readyPattern: /waiting on/i,
   });
 }
 

@@ -1,4 +1,4 @@
-function createEventSource() {
+function createEmitter() {
   const listeners = new Set();
   return {
     emit: (event) => listeners.forEach((listener) => listener(event)),
@@ -14,9 +14,9 @@ function createEventSource() {
  * `createServices`, and `controls` raises the events.
  */
 export function createSimulatedDevice({ isOnline: isInitiallyOnline, initialLink }) {
-  const networkEvents = createEventSource();
-  const appStateEvents = createEventSource();
-  const linkEvents = createEventSource();
+  const networkEvents = createEmitter();
+  const appStateEvents = createEmitter();
+  const linkEvents = createEmitter();
   let isOnline = isInitiallyOnline;
   let networkNumber = 1;
   const getNetworkStatus = () => ({ isOnline, networkId: `network-${networkNumber}` });

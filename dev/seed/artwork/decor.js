@@ -9,6 +9,7 @@ import {
   drawRepeated,
   drawStroke,
   drawTransformed,
+  SHADOW_COLOR,
   shadeColor,
 } from './svg.js';
 
@@ -49,7 +50,7 @@ export function drawPicture(style, [x, y, width, height], motif) {
   const inner = [x + 6, y + 6, width - 12, height - 12];
   const motifTransform = `translate(${inner[0]} ${inner[1]}) scale(${inner[2] / 100} ${inner[3] / 100})`;
   return [
-    drawRect([x + 1, y + 1.5, width + 1.5, height + 1.5], '#1d1420', { opacity: 0.18, rx: 1 }),
+    drawRect([x + 1, y + 1.5, width + 1.5, height + 1.5], SHADOW_COLOR, { opacity: 0.18, rx: 1 }),
     drawRect([x, y, width, height], '#fdfaf4', { stroke: style.woodColor, 'stroke-width': 2 }),
     drawClipped(
       inner,
@@ -63,7 +64,7 @@ export function drawRoundMirror(style, [x, y, radius]) {
   const frame = { stroke: style.metalColor, 'stroke-width': 2 };
   const glint = `M${x - radius * 0.6} ${y + radius * 0.1}l${radius * 0.7} ${-radius * 0.7}m${-radius * 0.5} ${radius * 0.95}l${radius * 0.9} ${-radius * 0.9}`;
   return [
-    drawEllipse([x + 2, y + 3, radius + 1], '#1d1420', { opacity: 0.16 }),
+    drawEllipse([x + 2, y + 3, radius + 1], SHADOW_COLOR, { opacity: 0.16 }),
     drawEllipse([x, y, radius], ['#f4f9fb', '#cfdde4', '#b7c6cf'], frame),
     drawStroke(glint, '#ffffff', radius * 0.09, { opacity: 0.6 }),
   ];
@@ -134,7 +135,7 @@ export function drawCushion(color, { width = 42, height = 40, angle = 0 } = {}) 
   const outline = 'M-50-98Q0-90 50-100Q43-50 51-1Q0-5-51 0Q-43-50-50-98Z';
   return drawTransformed(
     `rotate(${angle}) scale(${width / 100} ${height / 100})`,
-    drawPath(outline, '#1d1420', { opacity: 0.16, transform: 'translate(7 3)' }),
+    drawPath(outline, SHADOW_COLOR, { opacity: 0.16, transform: 'translate(7 3)' }),
     drawPath(outline, getRoundShading(color), {
       stroke: color,
       'stroke-width': 3,

@@ -1,6 +1,14 @@
 import { drawFoliage } from './nature.js';
 import { drawMasonry } from './surfaces.js';
-import { drawEllipse, drawPath, drawRect, drawRepeated, drawStroke, shadeColor } from './svg.js';
+import {
+  drawEllipse,
+  drawPath,
+  drawRect,
+  drawRepeated,
+  drawStroke,
+  SCENE_WIDTH,
+  shadeColor,
+} from './svg.js';
 
 // Parts of a building's front, in scene pixels.
 const STONE_COLOR = '#f6f1e7';
@@ -154,11 +162,11 @@ export function drawRailing([x, y, width, height], color, barWidth = 3.5) {
   ];
 }
 
-export function drawTopiary([x, groundY], flowerColor) {
+export function drawTopiary([x, groundY]) {
   return [
     drawEllipse([x + 12, groundY, 48, 10], 'url(#shadow)'),
     drawStroke(`M${x} ${groundY - 40}v-50`, '#54402f', 5),
-    drawFoliage([x, groundY - 112, 40], '#437f48', flowerColor),
+    drawFoliage([x, groundY - 112, 40], '#437f48'),
     drawPath(`M${x - 26} ${groundY - 48}h52l-7 48h-38Z`, ['#dc8f66', '#a95a38'], {
       isHorizontal: true,
     }),
@@ -171,7 +179,7 @@ export function drawPaving(top, color, stoneWidth) {
   return drawRepeated(12, (row) => {
     const size = [stoneWidth * (1 + row * 0.16), 9 + row * 3];
     const left = -(row % 3) * size[0] * 0.37;
-    const bounds = [left, y, 1600 - left, size[1] + 0.5];
+    const bounds = [left, y, SCENE_WIDTH - left, size[1] + 0.5];
     y += size[1];
     return drawMasonry(bounds, {
       color,

@@ -85,7 +85,8 @@ export function drawRoundTable(color, [x, height, z], radius) {
   ];
 }
 
-export function drawTable(color, { x, z }, height = 74) {
+export function drawTable(color, { x, z }) {
+  const height = 74;
   return [
     drawFloorShadow({ x, z }, 0.3),
     drawLegs({ x: [x[0] + 9, x[1] - 9], z: [z[0] + 8, z[1] - 8] }, height - 5, color, 5),

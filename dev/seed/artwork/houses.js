@@ -10,7 +10,15 @@ import {
   drawWall,
 } from './facade.js';
 import { drawFoliage, drawSky, drawTree } from './nature.js';
-import { drawEllipse, drawPath, drawRect, drawRepeated, drawStroke, SCENE_WIDTH } from './svg.js';
+import {
+  drawEllipse,
+  drawPath,
+  drawRect,
+  drawRepeated,
+  drawStroke,
+  SCENE_HEIGHT,
+  SCENE_WIDTH,
+} from './svg.js';
 
 const GROUND_SHADOW = ['#1d142066', '#1d142000'];
 
@@ -48,7 +56,7 @@ export function drawMews() {
       [864, 950],
       [1062, 950],
       [1500, 950],
-    ].map((position) => drawTopiary(position)),
+    ].map(drawTopiary),
     drawFoliage([640, 900, 110, 44], '#47854d', '#fbf3e4'),
   ];
 }
@@ -141,6 +149,6 @@ export function drawTownhouse() {
     drawPaving(960, '#8e8b98', 110),
     drawEllipse([960, 1010, 300, 60], 'url(#glow)', { opacity: 0.6 }),
     drawTree([130, 1080, 760], '#3d6e4c', '#f0b9cb'),
-    drawRect([0, 0, SCENE_WIDTH, 1120], '#27306b', { opacity: 0.1 }),
+    drawRect([0, 0, SCENE_WIDTH, SCENE_HEIGHT], '#27306b', { opacity: 0.1 }),
   ];
 }

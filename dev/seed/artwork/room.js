@@ -8,6 +8,7 @@ import {
   drawRect,
   drawRepeated,
   drawStroke,
+  SHADOW_COLOR,
   shadeColor,
 } from './svg.js';
 
@@ -97,7 +98,7 @@ export function drawRoomShell(style, options = {}) {
 
 function splitRange([start, end], count, inset) {
   const step = (end - start) / count;
-  return drawRepeated(count, (index) => [
+  return Array.from({ length: count }, (_, index) => [
     start + index * step + inset,
     start + (index + 1) * step - inset,
   ]);
@@ -128,14 +129,14 @@ export function drawSunlight(style, opening) {
   return `<g opacity=".55" filter="url(#softEdge)">${patches.join('')}</g>`;
 }
 
+function getFrameStroke(style, strokeWidth) {
+  return { stroke: style.frameColor, 'stroke-width': strokeWidth };
+}
+
 export function drawWindow(style, opening) {
   const { x, y } = opening;
   const [width, height] = [x[1] - x[0], y[1] - y[0]];
   const bounds = [x[0], -y[1], width, height];
-  const getFrameStroke = (strokeWidth) => ({
-    stroke: style.frameColor,
-    'stroke-width': strokeWidth,
-  });
   return [
     drawOnBackWall(
       drawEllipse(
@@ -152,8 +153,8 @@ export function drawWindow(style, opening) {
         ),
       ),
       drawRect([x[0] - 2, -y[1] - 2, width + 6, height + 5], 'none', {
-        ...getFrameStroke(6),
-        stroke: '#1d1420',
+        stroke: SHADOW_COLOR,
+        'stroke-width': 6,
         opacity: 0.16,
       }),
       getPanes(style, opening).map((pane) =>
@@ -165,10 +166,10 @@ export function drawWindow(style, opening) {
             pane.y[1] - pane.y[0] + 2.6,
           ],
           'none',
-          getFrameStroke(2.2),
+          getFrameStroke(style, 2.2),
         ),
       ),
-      drawRect(bounds, 'none', getFrameStroke(6)),
+      drawRect(bounds, 'none', getFrameStroke(style, 6)),
     ),
     y[0] > 20 &&
       drawBox({ x: [x[0] - 7, x[1] + 7], y: [y[0] - 6, y[0] - 2], z: [0, 9] }, TRIM_COLOR),
@@ -198,19 +199,15 @@ export function drawCurtains(style, { x, y }) {
 /** A tall window in the left wall. */
 export function drawSideWindow(style) {
   const opening = { x: -240, y: [70, 232], z: [45, 165] };
-  const getFrameStroke = (strokeWidth) => ({
-    stroke: style.frameColor,
-    'stroke-width': strokeWidth,
-  });
   return [
     drawPlane(
       opening,
       ['#b9def6', '#eef7fb', '#fffaea', style.view === 'city' ? '#c5d5e4' : '#b6d69b'],
-      getFrameStroke(16),
+      getFrameStroke(style, 16),
     ),
     splitRange(opening.z, 2, 0).map((z) =>
       splitRange(opening.y, Math.max(1, Math.round(162 / style.paneSize[1])), 0).map((y) =>
-        drawPlane({ x: -240, y, z }, 'none', getFrameStroke(6)),
+        drawPlane({ x: -240, y, z }, 'none', getFrameStroke(style, 6)),
       ),
     ),
   ];

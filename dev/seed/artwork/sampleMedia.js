@@ -45,8 +45,9 @@ export async function getSamplePhoto({ home, roomTag }) {
   if (sampleFile) return sampleFile;
 
   const key = `${home}/${roomTag}`;
-  if (!renderedPhotos.has(key))
+  if (!renderedPhotos.has(key)) {
     renderedPhotos.set(key, rasterizeSvg(createSceneSvg({ home, roomTag })));
+  }
   return renderedPhotos.get(key);
 }
 

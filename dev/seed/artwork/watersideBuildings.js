@@ -8,6 +8,7 @@ import {
   drawRect,
   drawRepeated,
   drawStroke,
+  SCENE_HEIGHT,
   SCENE_WIDTH,
   shadeColor,
 } from './svg.js';
@@ -15,7 +16,7 @@ import {
 function drawWater(top, colors, reflection) {
   const getRandom = createRandom(top);
   return [
-    drawRect([0, top, SCENE_WIDTH, 1120 - top], colors),
+    drawRect([0, top, SCENE_WIDTH, SCENE_HEIGHT - top], colors),
     drawElement(
       'g',
       { opacity: 0.3, transform: `translate(0 ${top * 1.5 - 20}) scale(1 -0.5)` },
@@ -23,7 +24,7 @@ function drawWater(top, colors, reflection) {
     ),
     drawRepeated(150, () =>
       drawStroke(
-        `M${getRandom(-40, 1600)} ${getRandom(top + 8, 1120)}h${getRandom(24, 130)}`,
+        `M${getRandom(-40, SCENE_WIDTH)} ${getRandom(top + 8, SCENE_HEIGHT)}h${getRandom(24, 130)}`,
         colors[0],
         getRandom(2, 5),
         { opacity: 0.55 },
