@@ -5,6 +5,7 @@ import { createCallViewing } from '../fixtures/call.js';
 import {
   countAudibleParticipants,
   countOpenDevices,
+  endViewing,
   failDevices,
   getJoinButton,
   joinCall,
@@ -24,7 +25,7 @@ const HOST_VIDEO = 'Imogen’s camera';
 /** Opens the phones of the host and the tenants, in that order. */
 function openPhones(openPhone, { host, tenants }, prepareNetwork) {
   async function preparePage(page) {
-    await paintCamera(page, 'green');
+    await paintCamera(page);
     await recordConnections(page);
     await prepareNetwork?.(page);
   }
@@ -71,8 +72,7 @@ test('a waiting tenant sees and hears the host from Start until End', async ({
   await host.page.getByRole('radio', { name: 'Kitchen' }).click();
   await expect(tenant.page.getByRole('status', { name: 'Now showing: Kitchen' })).toBeVisible();
 
-  await host.page.getByRole('button', { name: 'End', exact: true }).click();
-  await host.page.getByRole('button', { name: 'End viewing' }).click();
+  await endViewing(host.page);
   for (const [role, { page }] of Object.entries({ host, tenant })) {
     await test.step(`the ${role} sees the report, with no device left open`, async () => {
       await expect(page.getByRole('heading', { name: /report/i }).first()).toBeVisible();
@@ -128,7 +128,10 @@ test('three tenants see only the host and hear everyone', async ({ server, openP
   }
 });
 
-test('video returns after a cut that ends on another network', async ({ server, openPhone }) => {
+test('video returns after an outage that ends on another network', async ({
+  server,
+  openPhone,
+}) => {
   const call = await createCallViewing(server);
   const proxy = createMediaProxy();
   const [host, tenant] = await openPhones(openPhone, call, proxy.preparePage);
@@ -144,19 +147,25 @@ test('video returns after a cut that ends on another network', async ({ server, 
   await expect(tenant.page.getByText('Reconnecting…')).toBeHidden();
 });
 
-test('a tenant with neither permission watches until they are revoked', async ({
-  server,
-  openPhone,
-}) => {
+test('a tenant with neither permission watches muted', async ({ server, openPhone }) => {
   const call = await createCallViewing(server);
   const denial = { kinds: ['audio', 'video'], errorName: 'NotAllowedError' };
   const [host, tenant] = await Promise.all([
-    openPhone(call.host, { preparePage: (page) => paintCamera(page, 'green') }),
+    openPhone(call.host, { preparePage: paintCamera }),
     openPhone(call.tenants[0], { preparePage: (page) => failDevices(page, denial) }),
   ]);
+
   await Promise.all([joinCall(host), joinCall(tenant)]);
+
   await waitForVideo(tenant.page, HOST_VIDEO);
   await expect(host.page.getByRole('img', { name: 'Anya, muted' })).toBeVisible();
+});
+
+test('a revoked tenant is removed from the call', async ({ server, openPhone }) => {
+  const call = await createCallViewing(server);
+  const [host, tenant] = await openPhones(openPhone, call);
+  await Promise.all([joinCall(host), joinCall(tenant)]);
+  await waitForVideo(tenant.page, HOST_VIDEO);
 
   await callHandler(server, call.host, 'revokeInvite', { inviteId: call.viewing.invites[0].id });
 

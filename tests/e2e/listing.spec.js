@@ -9,11 +9,10 @@ import { createTestUser } from '../support/users.js';
 const UPLOAD_URL = /uploadMedia/;
 const TITLE = 'Mews house with courtyard';
 
-async function openLandlordPhone({ server, openPhone }, propertyOptions) {
+async function openLandlordPhone({ server, openPhone, hasProperty = false }) {
   const landlord = await createTestUser(server);
   const ownerId = landlord.userId;
-  const property =
-    propertyOptions && (await createActiveProperty(server, { ownerId, ...propertyOptions }));
+  const property = hasProperty ? await createActiveProperty(server, { ownerId }) : null;
   const phone = await openPhone(landlord);
   const listProperties = () =>
     listRecords(server.firestore.collection('properties').where('ownerId', '==', ownerId));
@@ -97,6 +96,7 @@ test('typed values and photos return after the app is killed', async ({ server, 
 
 test('a save continues outside the editor and after a restart', async ({ server, openPhone }) => {
   const { phone, page, editor, listProperties } = await openLandlordPhone({ server, openPhone });
+  // A request that the handler leaves unanswered stays pending.
   await page.route(UPLOAD_URL, () => {}, { times: 2 });
   await fillNewProperty(editor, 2);
   await editor.getButton('Save as active').click();
@@ -112,7 +112,7 @@ test('a save continues outside the editor and after a restart', async ({ server,
 });
 
 test('a failed upload is retried', async ({ server, openPhone, allowFailedRequests }) => {
-  allowFailedRequests(/uploadMedia/);
+  allowFailedRequests(UPLOAD_URL);
   const { page, editor } = await openLandlordPhone({ server, openPhone });
   await page.route(UPLOAD_URL, (route) => route.fulfill({ status: 500 }), { times: 1 });
   await fillNewProperty(editor, 2);
@@ -140,8 +140,11 @@ test('a save made offline is published on reconnection', async ({ server, openPh
 });
 
 test('a dragged and cropped photo becomes the cover', async ({ server, openPhone }) => {
-  const { page, editor, ownerId, property } = await openLandlordPhone({ server, openPhone }, {});
-  const getListing = () => readListing(server, { ownerId, propertyId: property.id });
+  const { page, editor, ownerId, property } = await openLandlordPhone({
+    server,
+    openPhone,
+    hasProperty: true,
+  });
   await getCard(page).click();
   await editor.getButton('Edit').click();
 
@@ -163,20 +166,31 @@ test('a dragged and cropped photo becomes the cover', async ({ server, openPhone
   await editor.getButton('Save changes').click();
 
   await expect(editor.getButton('Schedule viewing')).toBeVisible();
-  const { photos } = await getListing();
+  const { photos } = await readListing(server, { ownerId, propertyId: property.id });
   const upload = await server.firestore.doc(`uploads/${photos[0].id}`).get();
   expect(photos.map((photo) => photo.roomTag)).toEqual(['kitchen', 'livingRoom']);
   expect(upload.data()).toMatchObject({ width: 480, height: 480 });
 });
 
-test('a property is archived, relisted and deleted', async ({ server, openPhone }) => {
-  const { page, editor, listProperties } = await openLandlordPhone({ server, openPhone }, {});
+test('an archived property is relisted', async ({ server, openPhone }) => {
+  const { page, editor } = await openLandlordPhone({ server, openPhone, hasProperty: true });
   await getCard(page).click();
-
   await editor.getButton('More actions').click();
   await page.getByRole('button', { name: /^Archive/ }).click();
+
   await editor.getButton('Relist').click();
+
   await expect(editor.getButton('Schedule viewing')).toBeVisible();
+});
+
+test('deleting the only property leaves the empty list', async ({ server, openPhone }) => {
+  const { page, editor, listProperties } = await openLandlordPhone({
+    server,
+    openPhone,
+    hasProperty: true,
+  });
+  await getCard(page).click();
+
   await editor.getButton('More actions').click();
   await page.getByRole('button', { name: /^Delete/ }).click();
   await editor.getButton('Delete property').click();

@@ -1,14 +1,16 @@
 import { listRecords } from '../../functions/src/core/documents.js';
 import { finishViewing } from '../../functions/src/viewings/endViewing.js';
 import { createCallViewing } from '../fixtures/call.js';
+import { addTenantNotes, createLiveViewing } from '../fixtures/reports.js';
 import { joinCall, paintCamera, waitForVideo } from '../support/browser/calls.js';
 import { COMMIT_REQUESTS, openPanel, postComment } from '../support/browser/noteSteps.js';
 import { expect, test } from '../support/browser/test.js';
 
 const COMMENT_TEXT = 'Some traffic in the front bedroom';
+const CAPTURE_LABEL = /^Screenshot at \d\d:\d\d, Kitchen$/;
 
 async function joinPhone(openPhone, user) {
-  const phone = await openPhone(user, { preparePage: (page) => paintCamera(page, 'green') });
+  const phone = await openPhone(user, { preparePage: paintCamera });
   await joinCall(phone);
   return phone;
 }
@@ -25,6 +27,20 @@ async function postCommentOffline(server, openPhone) {
   await phone.setOnline(false);
   await postComment(phone.page, COMMENT_TEXT);
   return { phone, viewing };
+}
+
+async function openCaptureList(page) {
+  await openPanel(page);
+  await page.getByRole('tab', { name: 'Captures' }).click();
+}
+
+async function openStoredScreenshot(server, openPhone) {
+  const fixture = await createLiveViewing(server);
+  await addTenantNotes(server, fixture, { screenshots: [{ roomTag: 'kitchen' }] });
+  const { page } = await joinPhone(openPhone, fixture.tenant);
+  await openCaptureList(page);
+  await page.getByRole('button', { name: CAPTURE_LABEL }).click();
+  return page;
 }
 
 // The `call` benchmark measures the delay; a limit of 2 s here would fail on a busy machine.
@@ -59,33 +75,32 @@ test(
 
     await page.getByRole('button', { name: 'Screenshot' }).click();
     await page.getByRole('radio', { name: 'Kitchen' }).click();
-    await openPanel(page);
-    await page.getByRole('tab', { name: 'Captures' }).click();
+    await openCaptureList(page);
 
-    const capture = page.getByRole('button', { name: /^Screenshot at \d\d:\d\d, Kitchen$/ });
-    await expect
-      .poll(() =>
-        capture
-          .locator('img')
-          .last()
-          .evaluate((image) => image.naturalWidth),
-      )
-      .toBeGreaterThan(0);
-
-    await test.step('it can be enlarged and saved', async () => {
-      await capture.click();
-      const download = page.waitForEvent('download');
-      await page.getByRole('button', { name: 'Save to Photos' }).click();
-      expect((await download).suggestedFilename()).toBe('Porchlight screenshot.jpg');
-    });
-
-    await test.step('it can be deleted', async () => {
-      await page.getByRole('button', { name: 'Delete screenshot' }).click();
-      await page.getByRole('button', { name: 'Delete', exact: true }).click();
-      await expect(page.getByText('No screenshots yet')).toBeVisible();
-    });
+    const image = page.getByRole('button', { name: CAPTURE_LABEL }).locator('img').last();
+    await expect.poll(() => image.evaluate((element) => element.naturalWidth)).toBeGreaterThan(0);
   },
 );
+
+test('an enlarged screenshot is saved to Photos', async ({ server, openPhone }) => {
+  const page = await openStoredScreenshot(server, openPhone);
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: 'Save to Photos' }).click(),
+  ]);
+
+  expect(download.suggestedFilename()).toBe('Porchlight screenshot.jpg');
+});
+
+test('an enlarged screenshot is deleted', async ({ server, openPhone }) => {
+  const page = await openStoredScreenshot(server, openPhone);
+
+  await page.getByRole('button', { name: 'Delete screenshot' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(page.getByText('No screenshots yet')).toBeVisible();
+});
 
 test(
   'a comment posted offline shows Sending and is sent on reconnection',

@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { createImageBytes } from '../fixtures/media.js';
-import { readPdf } from '../fixtures/pdf.js';
 import { addTenantNotes, createLiveViewing, createReadyReport } from '../fixtures/reports.js';
-import { joinCall, paintCamera } from '../support/browser/calls.js';
+import { endViewing, joinCall, paintCamera } from '../support/browser/calls.js';
+import { downloadPdf } from '../support/browser/reportSteps.js';
 import { expect, test } from '../support/browser/test.js';
 
 // A trigger for seeded notes can arrive after End, and replace the PDF during its download.
@@ -16,17 +15,8 @@ async function openReport(page) {
     .click();
 }
 
-function getDrawnPage(page) {
+function getRenderedPdfPage(page) {
   return page.locator('[aria-label="PDF page 1"][aria-busy="false"]');
-}
-
-async function downloadPdf(page) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('button', { name: 'Download' }).click(),
-  ]);
-  const pdf = await readPdf(await readFile(await download.path()));
-  return { ...pdf, fileName: download.suggestedFilename() };
 }
 
 test(
@@ -46,17 +36,14 @@ test(
       feedback: { rating: 4 },
     });
     const [host, tenant] = await Promise.all(
-      [fixture.host, fixture.tenant].map((user) =>
-        openPhone(user, { preparePage: (page) => paintCamera(page, 'green') }),
-      ),
+      [fixture.host, fixture.tenant].map((user) => openPhone(user, { preparePage: paintCamera })),
     );
     await Promise.all([joinCall(host), joinCall(tenant)]);
 
-    await host.page.getByRole('button', { name: 'End', exact: true }).click();
-    await host.page.getByRole('button', { name: 'End viewing' }).click();
+    await endViewing(host.page);
 
     await expect(tenant.page.getByText('Ready', { exact: true })).toBeVisible();
-    await expect(getDrawnPage(tenant.page)).toBeVisible();
+    await expect(getRenderedPdfPage(tenant.page)).toBeVisible();
     const { text, images, fileName } = await downloadPdf(tenant.page);
     expect(fileName).toMatch(/^Viewing report - Mews house with courtyard - [\d-]{10}\.pdf$/);
     expect(text).toContain('4/5');
@@ -67,7 +54,7 @@ test(
     expect(images).toContainEqual({ width: 360, height: 640 });
 
     await host.page.getByRole('button', { name: /^Anya Brandt Rated 4 out of 5/ }).click();
-    await expect(getDrawnPage(host.page)).toBeVisible();
+    await expect(getRenderedPdfPage(host.page)).toBeVisible();
   },
 );
 
@@ -122,11 +109,11 @@ test('an opened report is readable after a restart without a network', async ({
 }) => {
   const phone = await openPhone((await createReadyReport(server)).tenant);
   await openReport(phone.page);
-  await expect(getDrawnPage(phone.page)).toBeVisible();
+  await expect(getRenderedPdfPage(phone.page)).toBeVisible();
 
   await phone.setOnline(false);
   await phone.restart();
   await openReport(phone.page);
 
-  await expect(getDrawnPage(phone.page)).toBeVisible();
+  await expect(getRenderedPdfPage(phone.page)).toBeVisible();
 });

@@ -1,17 +1,15 @@
-import { readFile } from 'node:fs/promises';
 import { addMinutes } from 'date-fns/addMinutes';
-import { readPdf } from '../fixtures/pdf.js';
 import { createPhotoFiles } from '../fixtures/propertyEditor.js';
 import { createEditorPage } from '../fixtures/propertyEditorPage.js';
 import { getButton } from '../support/browser/buttons.js';
-import { getJoinButton, paintCamera, waitForVideo } from '../support/browser/calls.js';
+import { endViewing, getJoinButton, paintCamera, waitForVideo } from '../support/browser/calls.js';
 import { openPanel, postComment } from '../support/browser/noteSteps.js';
+import { downloadPdf } from '../support/browser/reportSteps.js';
 import { expect, test } from '../support/browser/test.js';
-import { pickStartTime } from '../support/browser/viewingSteps.js';
-import { waitForMail } from '../support/mail.js';
+import { pickStartTime, readMailedAppLink } from '../support/browser/viewingSteps.js';
 import { createTestUser } from '../support/users.js';
 
-const PHONE_OPTIONS = { timezoneId: 'UTC', preparePage: (page) => paintCamera(page, 'green') };
+const PHONE_OPTIONS = { timezoneId: 'UTC', preparePage: paintCamera };
 const COMMENT_TEXT = 'Worktop is worn beside the sink';
 
 async function publishProperty(page) {
@@ -32,15 +30,6 @@ async function scheduleViewing(page, email) {
   await getButton(page, 'Send 1 invitation').click();
 }
 
-async function openEmailedLink(phone) {
-  const mail = await waitForMail(phone.user.email, { subject: 'Invitation to view' });
-  const browserPage = await phone.page.context().newPage();
-  await browserPage.goto(mail.text.match(/Open invitation: (\S+)/)[1]);
-  const appLink = browserPage.getByRole('link', { name: 'Open in Porchlight' });
-  await phone.openLink(await appLink.getAttribute('href'));
-  await browserPage.close();
-}
-
 async function joinViewing(page) {
   await getButton(page, /^(Open lobby|Start viewing)$/).click();
   await expect(page.getByRole('heading', { name: 'Lobby' })).toBeVisible();
@@ -54,12 +43,6 @@ async function takeNotes(page) {
   await openPanel(page);
   await page.getByRole('radio', { name: '4 stars' }).click();
   await postComment(page, COMMENT_TEXT, { category: 'Condition', sentiment: 'Concern' });
-}
-
-async function downloadPdfText(page) {
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Download').click();
-  return (await readPdf(await readFile(await (await download).path()))).text;
 }
 
 test('one viewing, from listing to PDF', { tag: '@smoke' }, async ({ server, openPhone }) => {
@@ -76,7 +59,7 @@ test('one viewing, from listing to PDF', { tag: '@smoke' }, async ({ server, ope
   });
 
   await test.step('the tenant accepts through the e-mailed link', async () => {
-    await openEmailedLink(tenant);
+    await tenant.openLink(await readMailedAppLink(tenant.page.context(), tenant.user.email));
     await expect(
       tenant.page.getByRole('heading', { name: 'Invitation', exact: true }),
     ).toBeVisible();
@@ -100,11 +83,10 @@ test('one viewing, from listing to PDF', { tag: '@smoke' }, async ({ server, ope
   });
 
   await test.step('the landlord ends, and the PDF holds all three', async () => {
-    await getButton(host.page, 'End').click();
-    await getButton(host.page, 'End viewing').click();
+    await endViewing(host.page);
     await expect(tenant.page.getByRole('img', { name: 'PDF page 1' })).toBeVisible();
 
-    const text = await downloadPdfText(tenant.page);
+    const { text } = await downloadPdf(tenant.page);
     expect(text).toContain(`Condition Concern ${COMMENT_TEXT}`);
     expect(text).toContain('Kitchen 1 capture');
     expect(text).toContain('4/5');

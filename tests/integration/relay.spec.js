@@ -9,7 +9,7 @@ import {
 } from '../support/browser/calls.js';
 import { expect, test } from '../support/browser/test.js';
 
-/** Stands for networks that allow no direct path between two phones. */
+/** Simulates networks that allow no direct path between two phones. */
 function forbidDirectPaths(page) {
   return page.addInitScript(() => {
     window.RTCPeerConnection = class extends RTCPeerConnection {
@@ -21,7 +21,7 @@ function forbidDirectPaths(page) {
 }
 
 async function preparePage(page) {
-  await paintCamera(page, 'green');
+  await paintCamera(page);
   await forbidDirectPaths(page);
   await recordConnections(page);
 }

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { pressButton } from './buttons.js';
 
 const DECODED_FRAME_COUNT = 3;
 
@@ -42,14 +43,15 @@ export function removeCamera(page) {
 }
 
 /** A `preparePage` whose camera shows `color` with a moving bar, small and so cheap to encode. */
-export function paintCamera(page, color) {
+export function paintCamera(page, color = 'green') {
   return page.addInitScript((fillStyle) => {
     const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
     navigator.mediaDevices.getUserMedia = async (constraints) => {
       if (!constraints.video) return getUserMedia(constraints);
       const context = document.createElement('canvas').getContext('2d');
       setInterval(() => {
-        Object.assign(context, { fillStyle }).fillRect(0, 0, 300, 150);
+        context.fillStyle = fillStyle;
+        context.fillRect(0, 0, 300, 150);
         context.fillStyle = 'white';
         context.fillRect((Date.now() / 20) % 280, 0, 20, 150);
       }, 125);
@@ -74,6 +76,12 @@ export async function joinCall(phone) {
   await openLobby(phone);
   await getJoinButton(phone.page).click();
   await expect(phone.page.getByRole('button', { name: 'Leave' })).toBeVisible();
+}
+
+/** From the host's call screen. */
+export async function endViewing(page) {
+  await pressButton(page, 'End');
+  await pressButton(page, 'End viewing');
 }
 
 /** Resolves once the video labelled `name` has shown several new frames. */

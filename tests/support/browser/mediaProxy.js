@@ -24,14 +24,14 @@ export function createMediaProxy() {
   /** For each port of the browser, a promise of the socket that represents it to its peers. */
   const sockets = new Map();
   let blockedPorts = new Set();
-  let isCut = false;
+  let isBlocked = false;
 
   async function openSocket(browserPort) {
     const socket = createSocket('udp4').unref();
     socket.on('message', async (packet, sender) => {
       if (sender.address !== LOOPBACK_ADDRESS) return;
       const senderSocket = await getSocket(sender.port);
-      if (isCut || blockedPorts.has(sender.port) || blockedPorts.has(browserPort)) return;
+      if (isBlocked || blockedPorts.has(sender.port) || blockedPorts.has(browserPort)) return;
       senderSocket.send(packet, browserPort, LOOPBACK_ADDRESS);
     });
     await once(socket.bind(0, LOOPBACK_ADDRESS), 'listening');
@@ -53,7 +53,7 @@ export function createMediaProxy() {
     },
 
     setBlocked(value) {
-      isCut = value;
+      isBlocked = value;
     },
 
     /** Permanently blocks every current port, as a change of address does. New ports work. */
