@@ -10,7 +10,6 @@ beforeEach(async () => {
   testbed = await createViewingTestbed();
 });
 
-const callAsHost = (name, input) => testbed.call(testbed.host, name, input);
 const respondToInvite = (invite, status, user = testbed.tenant) =>
   testbed.call(user, 'respondToInvite', { inviteId: invite.id, status });
 
@@ -24,7 +23,7 @@ async function addInvite({ status = 'sent', viewingStatus = 'scheduled' } = {}) 
 }
 
 describe('respondToInvite', () => {
-  test('accepting twice admits the tenant once, by first name only', async () => {
+  test('accepting twice admits the tenant once', async () => {
     const { host, tenant } = testbed;
     const invite = await addInvite();
 
@@ -33,10 +32,19 @@ describe('respondToInvite', () => {
 
     const viewing = await testbed.getViewing(invite.viewingId);
     expect(viewing.participantIds).toEqual([host.userId, tenant.userId]);
+  });
+
+  test('names the tenant on the viewing by first name only', async () => {
+    const { tenant } = testbed;
+    const invite = await addInvite();
+
+    await respondToInvite(invite, 'accepted');
+
+    const viewing = await testbed.getViewing(invite.viewingId);
     expect(viewing.participants[tenant.userId]).toEqual({ firstName: 'Tom', isDeleted: false });
   });
 
-  test('declining after accepting closes the viewing and the gallery', async () => {
+  test('declining after accepting ends access to the viewing and the property', async () => {
     const invite = await addInvite({ status: 'accepted' });
 
     await respondToInvite(invite, 'declined');
@@ -46,7 +54,7 @@ describe('respondToInvite', () => {
     expect(await testbed.listCollection('propertyAccess')).toEqual([]);
   });
 
-  test('keeps the gallery open while another viewing of the property is accepted', async () => {
+  test('keeps access to the property while another viewing of it is accepted', async () => {
     const [firstInvite, secondInvite] = [await addInvite(), await addInvite()];
     await respondToInvite(firstInvite, 'accepted');
     await respondToInvite(secondInvite, 'accepted');
@@ -93,8 +101,8 @@ describe('sendInvites', () => {
     const { id: viewingId } = await testbed.addViewing();
     const input = { viewingId, emails: [testbed.tenant.email, createUniqueEmail()] };
 
-    await callAsHost('sendInvites', input);
-    await callAsHost('sendInvites', input);
+    await testbed.callAsHost('sendInvites', input);
+    await testbed.callAsHost('sendInvites', input);
     await testbed.deliverMail();
 
     expect(await testbed.getViewing(viewingId)).toMatchObject({ inviteCount: 2 });
@@ -107,14 +115,14 @@ describe('sendInvites', () => {
     const { id: viewingId } = await testbed.addViewing({ invites });
 
     await expect(
-      callAsHost('sendInvites', { viewingId, emails: [createUniqueEmail()] }),
+      testbed.callAsHost('sendInvites', { viewingId, emails: [createUniqueEmail()] }),
     ).rejects.toMatchObject({ code: 'too-many-invitees' });
   });
 
   test('reopens a revoked invite with a higher calendar sequence', async () => {
     const { id, viewingId } = await addInvite({ status: 'revoked' });
 
-    await callAsHost('sendInvites', { viewingId, emails: [testbed.tenant.email] });
+    await testbed.callAsHost('sendInvites', { viewingId, emails: [testbed.tenant.email] });
 
     expect(await testbed.listInvites(viewingId)).toMatchObject([
       { id, status: 'sent', calendarSequence: 2 },
@@ -123,12 +131,12 @@ describe('sendInvites', () => {
 });
 
 describe('revokeInvite', () => {
-  test('removes the tenant from a live call and from the gallery', async () => {
+  test('ends the tenant’s access to a live call and the property', async () => {
     const { id: viewingId, invites } = await testbed.addViewing({ status: 'live' });
     testbed.context.setNow(STARTS_AT);
     await testbed.call(testbed.tenant, 'getVideoToken', { viewingId });
 
-    await callAsHost('revokeInvite', { inviteId: invites[0].id });
+    await testbed.callAsHost('revokeInvite', { inviteId: invites[0].id });
 
     expect(await testbed.listCollection(`viewings/${viewingId}/sessions`)).toEqual([]);
     expect(await testbed.listCollection('propertyAccess')).toEqual([]);
@@ -137,8 +145,8 @@ describe('revokeInvite', () => {
   test('counts and e-mails the revocation once when repeated', async () => {
     const invite = await addInvite();
 
-    await callAsHost('revokeInvite', { inviteId: invite.id });
-    await callAsHost('revokeInvite', { inviteId: invite.id });
+    await testbed.callAsHost('revokeInvite', { inviteId: invite.id });
+    await testbed.callAsHost('revokeInvite', { inviteId: invite.id });
     await testbed.deliverMail();
 
     expect(await testbed.getViewing(invite.viewingId)).toMatchObject({ inviteCount: 0 });

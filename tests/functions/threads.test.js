@@ -42,7 +42,7 @@ describe('openThread', () => {
     });
   });
 
-  test('gives both members the same thread when they open it together', async () => {
+  test('succeeds for both members when they open it at the same time', async () => {
     const { landlord, tenant, input } = await createInvitedMembers('accepted');
 
     const [first, second] = await Promise.all(

@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from '@jest/globals';
 import { MINUTE_MS } from '../../functions/domain/time.js';
+import { createCallSession } from '../../functions/src/call/sessions.js';
 import { cancelScheduledViewing } from '../../functions/src/viewings/cancelViewing.js';
 import {
   cancelUnstartedViewings,
@@ -86,6 +87,14 @@ describe('getVideoToken', () => {
     testbed.context.setNow(now);
 
     await expect(getToken(testbed.host, viewing)).rejects.toMatchObject({ code });
+  });
+
+  test('writes no session for a viewing that ended while the token was requested', async () => {
+    const { id: viewingId } = await testbed.addViewing({ status: 'ended' });
+
+    const creation = createCallSession(testbed.context, { viewingId, userId: testbed.host.userId });
+
+    await expect(creation).rejects.toMatchObject({ code: 'call-closed' });
   });
 });
 
