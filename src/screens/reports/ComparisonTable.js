@@ -88,7 +88,7 @@ export function ComparisonTable({ reports, rows, onOpenReport }) {
             <TitleRow reports={reports} onOpenReport={onOpenReport} />
             {rows.map((row) => (
               <View key={row.id}>
-                <View style={styles.band}>
+                <View style={styles.labelRow}>
                   <Animated.View style={[styles.label, { width: visibleWidth }, pinnedStyle]}>
                     <AppText role="heading" variant="caption" weight="semibold" color={colors.body}>
                       {row.label}
@@ -132,7 +132,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     paddingVertical: spacing.sm,
   },
-  band: { backgroundColor: colors.tint },
+  labelRow: { backgroundColor: colors.tint },
   label: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   valueRow: { paddingVertical: ROW_INSET },
 });

@@ -1,12 +1,10 @@
 import { Card } from '../../components/common/Card.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { Notice } from '../../components/common/Notice.js';
-import { useReportRetry } from '../../hooks/reports/useReportRetry.js';
 import { getErrorMessage } from '../../utils/errorMessages/index.js';
 
-/** The cause of a failed report with Retry: a notice above the previous PDF, if there is one. */
-export function ReportFailure({ report }) {
-  const retryAction = useReportRetry(report.id);
+/** The cause of a failed report. Above a previous PDF, it is a notice that holds `retryAction`. */
+export function ReportFailure({ report, retryAction }) {
   const cause = getErrorMessage({ code: report.failureCode });
 
   if (report.pdfKey) {
@@ -23,10 +21,9 @@ export function ReportFailure({ report }) {
   return (
     <Card isPadded={false}>
       <EmptyState
-        illustration="error"
+        icon="file-alert-outline"
         title="We couldn’t make this report"
         message={`${cause} Everything from the viewing is still saved.`}
-        action={retryAction}
       />
     </Card>
   );

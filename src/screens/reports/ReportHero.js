@@ -57,7 +57,7 @@ export function ReportHero({ report }) {
     <Card isDark style={styles.card}>
       <View style={styles.topLine}>
         <AppText variant="overline" color={colors.gold} style={styles.date}>
-          {formatDate(report.viewedAt)} · {durationMin} min
+          {formatDate(report.viewedAt)} · {durationMin}&nbsp;min
         </AppText>
         <View aria-live="polite">
           <ReportStatusBadge report={report} />
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
   topLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   date: { flex: 1 },
   figures: { flexDirection: 'row', marginTop: spacing.sm, marginHorizontal: -spacing.md },
-  figure: { flex: 1, alignItems: 'center' },
+  figure: { flexGrow: 1, alignItems: 'center' },
   divider: { borderLeftWidth: 1, borderLeftColor: colors.controlOnDark },
   value: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -67,7 +67,8 @@ function PreviewPages({ file, title }) {
             variant="text"
             isCompact
             icon="chevron-left"
-            label="Previous page"
+            label="Previous"
+            aria-label="Previous page"
             disabled={page === 1}
             onPress={() => setPage(page - 1)}
           />
@@ -75,7 +76,8 @@ function PreviewPages({ file, title }) {
             variant="text"
             isCompact
             icon="chevron-right"
-            label="Next page"
+            label="Next"
+            aria-label="Next page"
             disabled={page === pageCount}
             onPress={() => setPage(page + 1)}
             style={styles.nextButton}
@@ -111,7 +113,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   document: { flex: 1, pointerEvents: 'none' },
-  pager: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  pager: { flexDirection: 'row', justifyContent: 'space-between' },
   nextButton: { flexDirection: 'row-reverse' },
   loadingHeader: { minHeight: sizes.touchTarget },
   loadingPage: { paddingTop: 120 },

@@ -33,14 +33,14 @@ export function ReportProgress({ report: { attemptCount, state } }) {
 
   return (
     <Card style={styles.card}>
-      <Illustration name="reports" />
+      <Illustration name="reports" width={200} height={126} />
       <AppText role="heading" variant="h4" align="center">
         Preparing the report
       </AppText>
       <AppText variant="label" align="center" color={colors.secondary}>
         {isRetrying
           ? 'This is taking longer than usual, so we’re trying again.'
-          : 'It carries on if you leave this screen.'}
+          : 'It carries on if you leave.'}
       </AppText>
       <View
         accessible

@@ -6,6 +6,7 @@ import { Button } from '../../components/common/Button.js';
 import { IconButton } from '../../components/common/IconButton.js';
 import { Notice } from '../../components/common/Notice.js';
 import { useReportPdf } from '../../hooks/reports/useReportPdf.js';
+import { useReportRetry } from '../../hooks/reports/useReportRetry.js';
 import { useSession } from '../../hooks/useSession.js';
 import { spacing } from '../../theme/index.js';
 import { UnsentNotes } from '../notes/UnsentNotes.js';
@@ -64,18 +65,24 @@ export function ReportView({ report, viewing }) {
   const isHost = useSession().userId === report.hostId;
   const pdf = useReportPdf(report);
   const status = getReportStatus(report);
-  const hasActions = report.pdfKey !== null && (pdf.file !== null || pdf.error === null);
+  const retryAction = useReportRetry(report.id);
+
+  function renderFooter() {
+    if (report.pdfKey === null) return status === 'failed' && <Button {...retryAction} />;
+    const isPdfUnavailable = pdf.file === null && pdf.error !== null;
+    return !isPdfUnavailable && <PdfActions pdf={pdf} />;
+  }
 
   return (
     <ReportLayout
       subtitle={isHost ? report.tenant.displayName : undefined}
       trailing={<MessageButton report={report} recipient={isHost ? report.tenant : report.host} />}
-      footer={hasActions && <PdfActions pdf={pdf} />}
+      footer={renderFooter()}
     >
       <ReportHero report={report} />
       <UnsentNotes viewing={viewing ?? getViewingSummary(report)} />
       {status === 'preparing' && <ReportProgress report={report} />}
-      {status === 'failed' && <ReportFailure report={report} />}
+      {status === 'failed' && <ReportFailure report={report} retryAction={retryAction} />}
       {status === 'updating' && (
         <Notice
           icon="sync"
@@ -97,5 +104,5 @@ export function ReportView({ report, viewing }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: spacing.md },
-  action: { flex: 1 },
+  action: { flex: 1, paddingHorizontal: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler, FlatList, StyleSheet, View } from 'react-native';
+import { BackHandler, FlatList, ScrollView, StyleSheet } from 'react-native';
 import { COMPARE_MIN_COUNT } from '../../../functions/domain/reports.js';
 import { Button } from '../../components/common/Button.js';
 import { Chip } from '../../components/common/Chip.js';
@@ -24,11 +24,18 @@ const SORT_LABELS = { date: 'Newest', rating: 'Top rated', rent: 'Lowest rent' }
 
 function SortChips({ sortKey, onChange }) {
   return (
-    <View role="radiogroup" aria-label="Sort by" style={styles.chips}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Sort by"
+      showsHorizontalScrollIndicator={false}
+      style={styles.chipBar}
+      contentContainerStyle={styles.chips}
+    >
       {Object.entries(SORT_LABELS).map(([key, label]) => (
         <Chip key={key} label={label} isSelected={key === sortKey} onPress={() => onChange(key)} />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -118,5 +125,6 @@ export function ReportsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.md, padding: spacing.gutter, paddingTop: spacing.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chipBar: { marginHorizontal: -spacing.gutter },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });
