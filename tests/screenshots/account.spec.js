@@ -1,5 +1,6 @@
 import { getSamplePhoto } from '../../dev/seed/artwork/sampleMedia.js';
 import { DISPLAY_NAME_MAX_LENGTH } from '../../functions/domain/users.js';
+import { getButton, pressButton } from '../support/browser/buttons.js';
 import { captureScreen, scrollTo } from '../support/browser/captureScreen.js';
 import {
   chooseProfilePhoto,
@@ -21,14 +22,14 @@ test('settings', async ({ server, openPhone }) => {
   await captureScreen(page, 'settings', scrollTo(page.getByText('Anya Brandt')));
   await captureScreen(page, 'settings-end', scrollTo(page.getByText(/Porchlight · Version/)));
 
-  await page.getByRole('button', { name: 'Your data and who sees it' }).click();
+  await pressButton(page, 'Your data and who sees it');
   await captureScreen(page, 'settings-privacy');
   await captureScreen(
     page,
     'settings-privacy-end',
     scrollTo(page.getByText(/never more than 30 days/)),
   );
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
 
   await setOnline(false);
   await page.evaluate(() =>
@@ -38,7 +39,7 @@ test('settings', async ({ server, openPhone }) => {
   );
   await page.getByRole('switch', { name: /Viewing reminders/ }).click();
   await captureScreen(page, 'settings-offline');
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await pressButton(page, 'Sign out');
   await captureScreen(page, 'settings-sign-out-unsent');
 });
 
@@ -61,39 +62,39 @@ test('settings with the longest text and notices', async ({ server, openPhone })
   await captureScreen(
     page,
     'settings-notifications-denied',
-    scrollTo(page.getByRole('switch', { name: /Report ready/ })),
+    scrollTo(getButton(page, 'Open phone settings')),
   );
-  await page.getByRole('button', { name: 'Edit profile' }).click();
-  await captureScreen(page, 'profile-longest');
+  await pressButton(page, 'Edit profile');
+  await captureScreen(page, 'profile-longest', scrollTo(page.getByText('Not verified')));
 });
 
 test('profile editor', async ({ server, openPhone }) => {
   const { page, setOnline } = await openPhone(await createTenant(server));
   await openSettings(page);
-  await page.getByRole('button', { name: 'Edit profile' }).click();
+  await pressButton(page, 'Edit profile');
   await captureScreen(page, 'profile');
 
   await chooseProfilePhoto(page, await getSamplePhoto({ home: 'cottage', roomTag: 'outside' }));
-  await expect(page.getByRole('button', { name: 'Done' })).toBeVisible();
+  await expect(getButton(page, 'Done')).toBeVisible();
   await captureScreen(page, 'profile-crop');
-  await page.getByRole('button', { name: 'Done' }).click();
-  await page.getByRole('button', { name: 'Change photo' }).click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Change photo');
   await captureScreen(page, 'profile-photo-actions');
-  await page.getByRole('button', { name: 'Close' }).click();
+  await pressButton(page, 'Close');
 
   await page.getByRole('textbox', { name: 'Name' }).fill(' ');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
   await captureScreen(page, 'profile-invalid');
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
   await captureScreen(page, 'profile-discard');
-  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await pressButton(page, 'Keep editing');
 
   await page.getByRole('textbox', { name: 'Name' }).fill('Anya Brandt-Okafor');
   await setOnline(false);
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
   await captureScreen(page, 'profile-offline');
   await setOnline(true);
-  await page.getByRole('button', { name: 'Save' }).click();
+  await pressButton(page, 'Save');
   await expect(page.getByText('Profile saved')).toBeVisible();
   await captureScreen(page, 'profile-saved');
 });
@@ -102,11 +103,11 @@ test('delete my data', async ({ server, openPhone, allowFailedRequests }) => {
   allowFailedRequests(/signInWithPassword/);
   const user = await createTenant(server);
   const { page, setOnline } = await openPhone(user);
-  const deleteButton = page.getByRole('button', { name: 'Delete everything' });
+  const deleteButton = getButton(page, 'Delete everything');
   await openSettings(page);
-  await page.getByRole('button', { name: 'Delete my data' }).click();
+  await pressButton(page, 'Delete my data');
   await captureScreen(page, 'delete');
-  await page.getByRole('button', { name: 'Close' }).click();
+  await pressButton(page, 'Close');
   await expect(deleteButton).toBeHidden();
 
   await fillDeletionSheet(page, 'not-the-password');

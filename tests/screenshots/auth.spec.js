@@ -1,16 +1,17 @@
 import { submitSignIn } from '../fixtures/authForms.js';
+import { getButton, pressButton } from '../support/browser/buttons.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
 import { expect, test } from '../support/browser/test.js';
 import { createTestUser } from '../support/users.js';
 
 test('welcome and sign-up', async ({ openPhone }) => {
   const { page } = await openPhone(null);
-  await expect(page.getByRole('button', { name: 'Create account' })).toBeVisible();
+  await expect(getButton(page, 'Create account')).toBeVisible();
   await captureScreen(page, 'auth-welcome');
 
-  await page.getByRole('button', { name: 'Create account' }).click();
+  await pressButton(page, 'Create account');
   await captureScreen(page, 'auth-sign-up');
-  await page.getByRole('button', { name: 'Create account' }).click();
+  await pressButton(page, 'Create account');
   await expect(page.getByText('Enter your name')).toBeVisible();
   await captureScreen(page, 'auth-sign-up-invalid');
 });
@@ -23,14 +24,14 @@ test('sign-in and password reset', async ({ openPhone, allowFailedRequests }) =>
   await expect(page.getByText('don’t match')).toBeVisible();
   await captureScreen(page, 'auth-sign-in-refused');
 
-  await page.getByRole('button', { name: 'Reset your password' }).click();
+  await pressButton(page, 'Reset your password');
   await phone.setOnline(false);
-  await page.getByRole('button', { name: 'Send reset link' }).click();
+  await pressButton(page, 'Send reset link');
   await expect(page.getByText('We couldn’t reach Porchlight')).toBeVisible();
   await captureScreen(page, 'auth-reset-offline');
 
   await phone.setOnline(true);
-  await page.getByRole('button', { name: 'Send reset link' }).click();
+  await pressButton(page, 'Send reset link');
   await expect(page.getByRole('heading', { name: 'Check your inbox' })).toBeVisible();
   await captureScreen(page, 'auth-reset-sent');
 });
@@ -44,13 +45,13 @@ test('role pick', async ({ server, openPhone }) => {
 test('e-mail verification', async ({ server, openPhone }) => {
   const tenant = await createTestUser(server, { role: 'tenant', isEmailVerified: false });
   const { page } = await openPhone(tenant);
-  await page.getByRole('button', { name: 'Verify e-mail' }).click();
-  await page.getByRole('button', { name: 'I’ve opened the link' }).click();
+  await pressButton(page, 'Verify e-mail');
+  await pressButton(page, 'I’ve opened the link');
   await expect(page.getByText('Not verified yet')).toBeVisible();
   await captureScreen(page, 'auth-verify-pending');
 
   await server.auth.updateUser(tenant.userId, { emailVerified: true });
-  await page.getByRole('button', { name: 'I’ve opened the link' }).click();
+  await pressButton(page, 'I’ve opened the link');
   await expect(page.getByRole('heading', { name: 'You’re verified' })).toBeVisible();
   await captureScreen(page, 'auth-verify-done');
 });

@@ -2,6 +2,7 @@ import { MESSAGE_MAX_LENGTH } from '../../functions/domain/messages.js';
 import { createPropertySummary } from '../../functions/domain/properties.js';
 import { DAY_MS, MINUTE_MS } from '../../functions/domain/time.js';
 import { DELETED_PERSON_SUMMARY } from '../../functions/domain/users.js';
+import { createConversation } from '../fixtures/conversation.js';
 import { createMessage, createThread } from '../fixtures/notes.js';
 import { grantPropertyAccess } from '../fixtures/properties.js';
 import { createViewing } from '../fixtures/viewings.js';
@@ -19,7 +20,7 @@ const LONGEST_TITLE =
   'Exceptionally bright three-bedroom maisonette with a roof terrace and river view';
 
 /** `messages` is `[[role, body]]`, a minute apart and ending `ageMs` ago. */
-async function createConversation(
+async function createInboxThread(
   server,
   tenant,
   { name, home, title, messages, ageMs = 0, ...fields },
@@ -88,7 +89,7 @@ async function createInbox(server) {
     },
   ];
   const threads = await Promise.all(
-    conversations.map((options) => createConversation(server, tenant, options)),
+    conversations.map((options) => createInboxThread(server, tenant, options)),
   );
   return { tenant, threads };
 }
@@ -129,12 +130,12 @@ test('list and threads', async ({ server, openPhone, allowFailedRequests }) => {
 });
 
 test('blocking and reporting', async ({ server, openPhone }) => {
-  const { tenant } = await createInbox(server);
+  const { tenant } = await createConversation(server);
   const { page } = await openPhone(tenant);
-  await openThread(page, 'Owen Larch');
+  await openThread(page, 'Laura Bennett');
   await pressButton(page, 'Block or report');
-  await captureWithText(page, 'Block Owen', 'messages-menu');
-  await pressButton(page, 'Report Owen');
+  await captureWithText(page, 'Block Laura', 'messages-menu');
+  await pressButton(page, 'Report Laura');
   await pressButton(page, 'Send report');
   await captureWithText(page, 'Choose a reason', 'messages-report');
   await page.getByRole('radio', { name: 'Spam' }).click();
@@ -142,16 +143,16 @@ test('blocking and reporting', async ({ server, openPhone }) => {
   await expect(page.getByText(/^Report sent/)).toBeVisible();
 
   await pressButton(page, 'Block or report');
-  await pressButton(page, 'Block Owen');
-  await captureWithText(page, 'Block Owen?', 'messages-block-dialog');
+  await pressButton(page, 'Block Laura');
+  await captureWithText(page, 'Block Laura?', 'messages-block-dialog');
   await pressButton(page, 'Block');
-  await captureWithText(page, /^You blocked Owen/, 'messages-thread-blocked');
+  await captureWithText(page, /^You blocked Laura/, 'messages-thread-blocked');
 
   await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: /Blocked people/ }).click();
   await captureWithText(page, /^Since/, 'messages-blocked-people');
-  await pressButton(page, 'Unblock Owen Larch');
+  await pressButton(page, 'Unblock Laura Bennett');
   await captureWithText(page, 'You haven’t blocked anyone', 'messages-blocked-people-empty');
 });
 
@@ -187,12 +188,12 @@ test('a first conversation', async ({ server, openPhone, allowFailedRequests }) 
 });
 
 test('the e-mail that a report sends to support', async ({ server, page }) => {
-  const { tenant, threads } = await createInbox(server);
+  const { tenant, thread } = await createConversation(server);
   const supportEmail = createUniqueEmail('support');
   const context = { ...server, config: { ...server.config, supportEmail } };
   const report = { reason: 'scam', details: 'She asked for a deposit before the viewing.' };
 
-  await callHandler(context, tenant, 'reportUser', { threadId: threads[0].id, ...report });
+  await callHandler(context, tenant, 'reportUser', { threadId: thread.id, ...report });
 
   await page.setContent((await waitForMail(supportEmail)).html);
   await captureScreen(page, 'mail-abuse-report');

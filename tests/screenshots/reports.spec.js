@@ -10,6 +10,7 @@ import {
   endViewingAndWait,
   STORAGE_QUESTION,
 } from '../fixtures/reports.js';
+import { getButton, pressButton } from '../support/browser/buttons.js';
 import { openLobby } from '../support/browser/calls.js';
 import { captureScreen, captureWithText } from '../support/browser/captureScreen.js';
 import { expect, test } from '../support/browser/test.js';
@@ -75,14 +76,12 @@ function updateReport(server, reportId, fields) {
   return server.firestore.doc(`reports/${reportId}`).update(fields);
 }
 
-function getButton(page, name) {
-  return page.getByRole('button', { name }).last();
-}
-
 test('empty tab', async ({ server, openPhone }) => {
-  const { page } = await openPhone(await createTestUser(server, { role: 'tenant' }));
+  const { page, setOnline } = await openPhone(await createTestUser(server, { role: 'tenant' }));
   await page.getByRole('tab', { name: 'Reports' }).click();
   await captureWithText(page, 'No reports yet', 'reports-empty');
+  await setOnline(false);
+  await captureWithText(page, 'You’re offline', 'reports-empty-offline');
 });
 
 test('tab and Compare', async ({ server, openPhone }) => {
@@ -100,24 +99,24 @@ test('tab and Compare', async ({ server, openPhone }) => {
   await page.getByRole('tab', { name: 'Reports' }).click();
   await captureWithText(page, 'Lowest rent', 'reports-list');
 
-  await getButton(page, 'Compare').click();
+  await pressButton(page, 'Compare');
   for (const name of [/Mews house/, /Brick loft/, /Garden cottage/]) {
     await page.getByRole('checkbox', { name }).click();
   }
   await captureScreen(page, 'reports-selection');
-  await getButton(page, 'Compare 3 reports').click();
+  await pressButton(page, 'Compare 3 reports');
   await captureWithText(page, 'Rent per month', 'reports-compare');
 
-  await getButton(page, 'Add or remove reports').click();
+  await pressButton(page, 'Add or remove reports');
   await page.getByRole('checkbox', { name: /Victorian/ }).click();
   await captureScreen(page, 'reports-compare-sheet');
-  await getButton(page, 'Compare 4 reports').click();
+  await pressButton(page, 'Compare 4 reports');
   await captureScreen(page, 'reports-compare-four');
   await captureScreen(page, 'reports-compare-scrolled', {
     beforeCapture: () => page.getByLabel(/Victorian.*move in/).scrollIntoViewIfNeeded(),
   });
 
-  await getButton(page, /Open the report for A wonderfully/).click();
+  await pressButton(page, /Open the report for A wonderfully/);
   await captureWithText(page, 'Page 1 of', 'reports-long-title');
 });
 
@@ -126,21 +125,21 @@ test("tenant's report", async ({ server, openPhone }) => {
   const phone = await openPhone(tenant);
   const { page } = phone;
   await page.getByRole('tab', { name: 'Reports' }).click();
-  await getButton(page, /Mews house/).click();
+  await pressButton(page, /Mews house/);
   await captureWithText(page, 'Page 1 of', 'reports-ready');
-  await getButton(page, 'Next page').click();
+  await pressButton(page, 'Next page');
   await captureScreen(page, 'reports-second-page', {
     beforeCapture: () => getButton(page, 'Next page').scrollIntoViewIfNeeded(),
   });
 
-  await getButton(page, 'Full screen').click();
+  await pressButton(page, 'Full screen');
   await captureScreen(page, 'reports-full-screen');
-  await getButton(page, 'Close').click();
-  await getButton(page, /Edit your answers/).click();
+  await pressButton(page, 'Close');
+  await pressButton(page, /Edit your answers/);
   await captureWithText(page, 'What would you change?', 'reports-edit-answers');
-  await getButton(page, 'Done').click();
-  await getButton(page, 'Back').click();
-  await getButton(page, /Mews house/).click();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Back');
+  await pressButton(page, /Mews house/);
 
   await updateReport(server, report.id, {
     state: 'generating',
@@ -154,8 +153,10 @@ test("tenant's report", async ({ server, openPhone }) => {
   await captureWithText(page, 'Preparing the report', 'reports-preparing');
   await updateReport(server, report.id, failure);
   await captureWithText(page, 'We couldn’t make this report', 'reports-failed');
-  await getButton(page, 'Retry').click();
-  await expect(page.getByText('Page 1 of')).toBeVisible();
+  const pdfResponse = page.waitForResponse(/getMedia\?.*reports/);
+  await pressButton(page, 'Retry');
+  // `anonymizeReports` deletes the new PDF, so its download must have ended first.
+  await (await pdfResponse).finished();
 
   await anonymizeReports(server, host.userId);
   await expect(page.getByRole('heading', { name: 'Deleted property' })).toBeVisible();
@@ -167,7 +168,7 @@ test('report that was never opened, offline', async ({ server, openPhone }) => {
   await phone.page.getByRole('tab', { name: 'Reports' }).click();
   await expect(phone.page.getByRole('img', { name: 'Rated 4 out of 5' }).last()).toBeVisible();
   await phone.setOnline(false);
-  await getButton(phone.page, /Mews house/).click();
+  await pressButton(phone.page, /Mews house/);
   await captureWithText(phone.page, 'We couldn’t open the PDF', 'reports-offline');
 });
 
@@ -181,9 +182,9 @@ test("host's reports", async ({ server, openPhone }) => {
   const phone = await openPhone(host);
   await openLobby(phone);
   await finishViewing(server, viewing.id);
-  await getButton(phone.page, /report/i).click();
+  await pressButton(phone.page, /report/i);
   await captureWithText(phone.page, 'Reports by tenant', 'reports-host-list');
-  await getButton(phone.page, /Anya Brandt/).click();
+  await pressButton(phone.page, /Anya Brandt/);
   await captureWithText(phone.page, 'Page 1 of', 'reports-host-report');
 });
 
@@ -192,10 +193,10 @@ test('Compare after one of its two reports has gone', async ({ server, openPhone
   const { reportId } = await createHomeReport(server, 1, { tenant, host });
   const { page } = await openPhone(tenant);
   await page.getByRole('tab', { name: 'Reports' }).click();
-  await getButton(page, 'Compare').click();
+  await pressButton(page, 'Compare');
   await page.getByRole('checkbox', { name: /Mews house/ }).click();
   await page.getByRole('checkbox', { name: /Brick loft/ }).click();
-  await getButton(page, 'Compare 2 reports').click();
+  await pressButton(page, 'Compare 2 reports');
   await server.firestore.doc(`reports/${reportId}`).delete();
   await captureWithText(page, 'Not enough to compare', 'reports-compare-too-few');
 });
@@ -209,7 +210,7 @@ test('saved copy of a report that has changed', async ({
   const { tenant, report } = await createHomeReport(server, 0);
   const { page } = await openPhone(tenant);
   await page.getByRole('tab', { name: 'Reports' }).click();
-  await getButton(page, /Mews house/).click();
+  await pressButton(page, /Mews house/);
   await expect(page.getByText('Page 1 of')).toBeVisible();
   await page.route('**/getMedia**', (route) => route.abort());
   await requestReportRegeneration(server, report.id);
