@@ -37,7 +37,6 @@ function Tab({ name, badgeCount = 0, isSelected, onPress }) {
         weight={isSelected ? 'semibold' : 'medium'}
         color={color}
         numberOfLines={1}
-        adjustsFontSizeToFit
       >
         {name}
       </AppText>

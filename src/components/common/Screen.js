@@ -7,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../theme/index.js';
+import { ActionBar } from './ActionBar.js';
 import { LightStatusBar } from './LightStatusBar.js';
 
 /**
@@ -43,12 +44,13 @@ export function Screen({
   const contentBottomInset = footer ? 0 : bottomInset;
 
   const actionBar = footer ? (
-    <View
+    <ActionBar
+      bottomInset={bottomInset}
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-      style={[styles.footer, isDark && styles.dark, { paddingBottom: bottomInset + spacing.md }]}
+      style={isDark && styles.dark}
     >
       {footer}
-    </View>
+    </ActionBar>
   ) : null;
 
   return (
@@ -109,13 +111,5 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.sm,
-  },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.cardBorder,
-    backgroundColor: colors.card,
   },
 });

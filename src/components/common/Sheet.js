@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../theme/index.js';
+import { ActionBar } from './ActionBar.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
 import { Overlay } from './Overlay.js';
@@ -40,7 +41,7 @@ export function Sheet({
       onDismissed={onDismissed}
       style={styles.overlay}
     >
-      <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.md }]}>
+      <View style={[styles.sheet, !footer && { paddingBottom: insets.bottom + spacing.md }]}>
         <View style={styles.header}>
           <View style={styles.titles}>
             <AppText role="heading" variant="h4" numberOfLines={2}>
@@ -66,7 +67,7 @@ export function Sheet({
         >
           {children}
         </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <ActionBar bottomInset={insets.bottom}>{footer}</ActionBar> : null}
       </View>
     </Overlay>
   );
@@ -90,11 +91,4 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   contentAboveFooter: { paddingBottom: spacing.lg },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.cardBorder,
-  },
 });
