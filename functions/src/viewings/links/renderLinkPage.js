@@ -18,8 +18,8 @@ a { display: block; margin-top: 20px; padding: 15px; border-radius: 14px; backgr
 a:active { opacity: 0.7; }
 ol { padding: 0; list-style: none; counter-reset: step; }
 li { display: flex; align-items: center; gap: 12px; margin-top: 12px; font-size: 15px; counter-increment: step; }
-li::before { content: counter(step); flex: none; width: 32px; border-radius: 50%; background: ${colors.tint};
-  font-weight: 600; line-height: 32px; text-align: center; color: ${colors.primary}; }`;
+li::before { content: counter(step); flex: none; width: 2.125em; border-radius: 50%; background: ${colors.tint};
+  font-weight: 600; line-height: 2.125em; text-align: center; color: ${colors.primary}; }`;
 
 function renderInviteContent(deepLink) {
   return `<h1>Open your invitation</h1>
