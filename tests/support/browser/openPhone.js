@@ -5,6 +5,8 @@ const DEFAULT_CONTEXT_OPTIONS = {
   locale: 'en-GB',
   timezoneId: 'Europe/London',
   permissions: ['camera', 'microphone'],
+  // Metro would otherwise compress the whole bundle again for each launch.
+  extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
 };
 const LAUNCH_TIMEOUT_MS = 90_000;
 const PREVIEW_FILES = `${stackSettings.previewUrl}/**`;
