@@ -54,3 +54,15 @@ test('schedules nothing for an archived property', async () => {
 
   expect(await listJoinWindows(context)).toEqual([]);
 });
+
+test('still provides the viewing after a demo tenant has blocked the landlord', async () => {
+  const context = await createDemoContext();
+  const [landlord, tenant] = DEMO_LOGINS;
+  await context.firestore.doc(`users/${tenant.userId}/blocks/${landlord.userId}`).set({});
+  // The Auth emulator is shared between tests, so it cannot hold the demo's fixed addresses.
+  const auth = { getUsers: async () => ({ users: [{ uid: tenant.userId, email: tenant.email }] }) };
+
+  await refreshDemoData({ context: { ...context, auth } });
+
+  expect(await listJoinWindows(context)).toEqual(['open']);
+});
