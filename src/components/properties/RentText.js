@@ -8,7 +8,7 @@ export function RentText({ property, variant, style }) {
     <AppText variant={variant} weight="bold" style={style}>
       {formatRentAmount(property)}
       <AppText variant="label" color={colors.secondary}>
-        {` / ${property.rentPeriod}`}
+        {` /\u00a0${property.rentPeriod}`}
       </AppText>
     </AppText>
   );

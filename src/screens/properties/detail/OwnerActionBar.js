@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText.js';
-import { Button } from '../../../components/common/Button.js';
+import { ButtonPair } from '../../../components/properties/ButtonPair.js';
 import { useStatusChange } from '../../../hooks/properties/usePropertyActions.js';
-import { spacing } from '../../../theme/index.js';
 
 /** Only an active property can have viewings, so the main action is the next step towards one. */
 export function OwnerActionBar({ property, onEdit }) {
@@ -33,18 +31,13 @@ export function OwnerActionBar({ property, onEdit }) {
     <>
       {property.status !== 'active' && (
         <AppText variant="caption" align="center">
-          You can schedule viewings once it’s active.
+          Viewings need an active property.
         </AppText>
       )}
-      <View style={styles.buttons}>
-        <Button variant="outline" label="Edit" icon="pencil-outline" onPress={onEdit} />
-        <Button style={styles.mainAction} {...getMainAction()} />
-      </View>
+      <ButtonPair
+        secondary={{ label: 'Edit', icon: 'pencil-outline', onPress: onEdit }}
+        primary={getMainAction()}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  mainAction: { flex: 1 },
-});

@@ -25,7 +25,7 @@ export function PropertyFacts({ property, viewingCount, isOwner }) {
     <>
       <View style={styles.summary}>
         <View style={styles.rentRow}>
-          <RentText property={property} variant="h2" style={styles.flexible} />
+          <RentText property={property} variant="h2" style={styles.rent} />
           {(isOwner || property.status === 'archived') && (
             <PropertyStatusBadge status={property.status} />
           )}
@@ -63,7 +63,8 @@ export function PropertyFacts({ property, viewingCount, isOwner }) {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.xs },
-  rentRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  rentRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  rent: { flexGrow: 1, flexShrink: 1 },
   address: { flexDirection: 'row', gap: spacing.xs },
   flexible: { flex: 1 },
   facts: { flexDirection: 'row', paddingVertical: spacing.md },

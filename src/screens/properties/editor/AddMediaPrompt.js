@@ -8,12 +8,12 @@ import { colors, opacities, radii, spacing } from '../../../theme/index.js';
 const PROMPTS = {
   photo: {
     icon: 'camera-plus-outline',
-    hint: `The first one is the cover. Up to ${IMAGE_MAX_BYTES / MEGABYTE} MB each.`,
+    hint: `The first one is the cover. Up to ${IMAGE_MAX_BYTES / MEGABYTE}\u00a0MB each.`,
     isLarge: true,
   },
   floorplan: {
     icon: 'floor-plan',
-    hint: `An image, or a PDF up to ${PDF_MAX_BYTES / MEGABYTE} MB`,
+    hint: `An image, or a PDF up to ${PDF_MAX_BYTES / MEGABYTE}\u00a0MB`,
     isLarge: false,
   },
 };

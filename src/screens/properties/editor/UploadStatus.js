@@ -39,7 +39,7 @@ export function UploadStatus({ label, upload: { status, progress }, detail }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, pointerEvents: 'none' },
-  bar: { flex: 1 },
+  bar: { flex: 1, marginRight: spacing.xs },
   percentage: { minWidth: 36 },
   text: { flexShrink: 1 },
 });

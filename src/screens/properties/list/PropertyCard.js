@@ -50,7 +50,7 @@ function CardCover({ property, deviceDraft }) {
       >
         <Badge
           tone="overlay"
-          icon="image-outline"
+          icon={hasPhoto ? 'image-outline' : null}
           label={hasPhoto ? String(property.photoCount) : 'No photos yet'}
         />
       </View>
@@ -120,7 +120,7 @@ export const PropertyCard = memo(function PropertyCard({ property, draft, isStor
 
 const styles = StyleSheet.create({
   cover: { aspectRatio: COVER_ASPECT_RATIO },
-  emptyCover: { height: 104 },
+  emptyCover: { height: 120 },
   statusBadge: { position: 'absolute', top: spacing.md, left: spacing.md },
   photoCount: { position: 'absolute', right: spacing.md, bottom: spacing.md },
   body: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
