@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   // Faint enough that nobody takes the listing's photo for live video.
   cover: { flex: 1, opacity: 0.3 },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
-  overlays: { flex: 1, overflow: 'hidden', paddingVertical: spacing.md },
+  overlays: { flex: 1, overflow: 'hidden', paddingVertical: spacing.sm },
   lowerEdge: { paddingHorizontal: spacing.gutter, pointerEvents: 'box-none' },
-  floatingLowerEdge: { position: 'absolute', left: 0, right: 0, bottom: spacing.md },
+  floatingLowerEdge: { position: 'absolute', left: 0, right: 0, bottom: spacing.sm },
 });

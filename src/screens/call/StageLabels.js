@@ -6,7 +6,7 @@ import { Icon } from '../../components/common/Icon.js';
 import { colors, radii, spacing } from '../../theme/index.js';
 import { TenantStrip, VideoTile } from './ParticipantTiles.js';
 
-function RoomName({ roomTag }) {
+function RoomName({ roomTag, isCompact }) {
   const roomLabel = ROOM_LABELS[roomTag];
   return (
     <View
@@ -14,10 +14,10 @@ function RoomName({ roomTag }) {
       role="status"
       aria-live="polite"
       aria-label={`Now showing: ${roomLabel}`}
-      style={styles.room}
+      style={[styles.room, isCompact && styles.compactRoom]}
     >
       <Icon name="map-marker-outline" size={18} color={colors.onDark} />
-      <AppText weight="semibold" color={colors.onDark}>
+      <AppText variant={isCompact ? 'label' : 'body'} weight="semibold" color={colors.onDark}>
         {roomLabel}
       </AppText>
     </View>
@@ -46,7 +46,7 @@ export function StageLabels({ isHost, hostName, liveCall, media, isCompact }) {
   return (
     <View style={styles.topRow}>
       <View style={styles.labels}>
-        {currentRoomTag && <RoomName roomTag={currentRoomTag} />}
+        {currentRoomTag && <RoomName roomTag={currentRoomTag} isCompact={isCompact} />}
         {isHostMuted && !isCompact && (
           <Badge
             tone="overlay"
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.overlay,
   },
+  compactRoom: { paddingVertical: 2 },
   badge: { marginHorizontal: spacing.gutter },
   selfView: { width: 92, height: 122, marginRight: spacing.gutter },
   compactSelfView: { width: 64, height: 84 },

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getCommentAuthor } from '../../../functions/domain/notes.js';
 import { AppText } from '../../components/common/AppText.js';
 import { SEND_STATE_LABELS } from '../../components/messages/SendStatus.js';
@@ -8,7 +8,8 @@ import { useComments } from '../../hooks/notes/useComments.js';
 import { useSession } from '../../hooks/useSession.js';
 import { colors, radii, spacing } from '../../theme/index.js';
 
-const VISIBLE_COMMENT_COUNT = 2;
+/** Below this window height, two of the host's large comments would cover the whole video. */
+const TWO_LARGE_COMMENTS_MIN_HEIGHT = 720;
 const VISIBLE_DURATION_MS = 30_000;
 
 function OverlayComment({ comment, authorName, isLarge }) {
@@ -54,7 +55,9 @@ function OverlayComment({ comment, authorName, isLarge }) {
 /** The latest comments, for a while, over the video. The host reads them walking, so larger. */
 export function CommentOverlay({ viewing, isHost }) {
   const { userId } = useSession();
-  const comments = useComments(viewing.id).data.slice(0, VISIBLE_COMMENT_COUNT).reverse();
+  const { height } = useWindowDimensions();
+  const visibleCount = isHost && height < TWO_LARGE_COMMENTS_MIN_HEIGHT ? 1 : 2;
+  const comments = useComments(viewing.id).data.slice(0, visibleCount).reverse();
 
   return (
     <View role="log" aria-label="Latest comments" aria-live="polite" style={styles.overlay}>

@@ -43,7 +43,7 @@ export function FeedbackBar({ viewing, isHidden }) {
         <View style={styles.heading}>
           <View style={styles.title}>
             {sendState === 'sent' ? (
-              <AppText variant="caption">Your impression so far</AppText>
+              <AppText variant="caption">Your impression</AppText>
             ) : (
               <SendStatus sendState={sendState} onRetry={() => retry(feedback.entryId)} />
             )}

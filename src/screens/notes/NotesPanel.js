@@ -19,6 +19,7 @@ const HOST_TABS = TENANT_TABS.filter(({ key }) => key !== 'questions');
 /** The content of the live screen's slide-up panel. It fills the height that it is given. */
 export function NotesPanel({ viewing, activeTab, onTabChange }) {
   const isHost = useSession().userId === viewing.hostId;
+  // Above the keyboard, a small phone has height for the focused input and little else.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const tabs = isHost ? HOST_TABS : TENANT_TABS;
   const { Content } = tabs.find(({ key }) => key === activeTab);
@@ -26,7 +27,9 @@ export function NotesPanel({ viewing, activeTab, onTabChange }) {
   return (
     <View style={styles.flexible}>
       {!isHost && <FeedbackBar viewing={viewing} isHidden={isKeyboardVisible} />}
-      <PanelTabs tabs={tabs} activeTab={activeTab} onTabChange={onTabChange} />
+      {!isKeyboardVisible && (
+        <PanelTabs tabs={tabs} activeTab={activeTab} onTabChange={onTabChange} />
+      )}
       <View style={styles.flexible}>
         <Content viewing={viewing} />
       </View>

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText.js';
 import { PressableArea } from '../../components/common/PressableArea.js';
@@ -5,13 +6,21 @@ import { colors, sizes, spacing } from '../../theme/index.js';
 
 /** `tabs` is `[{ key, label }]`. They scroll sideways when large text makes them too wide. */
 export function PanelTabs({ tabs, activeTab, onTabChange }) {
+  const scrollRef = useRef(null);
+
+  function selectTab(key) {
+    if (key === tabs[0].key) scrollRef.current.scrollTo({ x: 0 });
+    if (key === tabs.at(-1).key) scrollRef.current.scrollToEnd();
+    onTabChange(key);
+  }
+
   return (
     <View style={styles.bar}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.tabs}
       >
         {tabs.map(({ key, label }) => (
@@ -19,7 +28,7 @@ export function PanelTabs({ tabs, activeTab, onTabChange }) {
             key={key}
             role="tab"
             aria-selected={key === activeTab}
-            onPress={() => onTabChange(key)}
+            onPress={() => selectTab(key)}
             style={[styles.tab, key === activeTab && styles.activeTab]}
           >
             <AppText
