@@ -9,7 +9,8 @@ import { DAY_MS } from '../../functions/domain/time.js';
 import { createActiveProperty } from '../fixtures/properties.js';
 import { createEditorPage } from '../fixtures/propertyEditorPage.js';
 import { createViewing } from '../fixtures/viewings.js';
-import { captureScreen, scrollTo } from '../support/browser/captureScreen.js';
+import { getButton, pressButton } from '../support/browser/buttons.js';
+import { captureScreen, captureWithText, scrollTo } from '../support/browser/captureScreen.js';
 import { test } from '../support/browser/test.js';
 import { createTestUser } from '../support/users.js';
 
@@ -25,12 +26,12 @@ const LONGEST_DETAILS = {
   bathrooms: 20,
 };
 
-function listPhotos(home, roomTags) {
+function getMewsPhotos() {
   return Promise.all(
-    roomTags.map(async (roomTag) => ({
+    MEWS_ROOMS.map(async (roomTag) => ({
       name: `${roomTag}.jpg`,
       roomTag,
-      bytes: await getSamplePhoto({ home, roomTag }),
+      bytes: await getSamplePhoto({ home: 'mews', roomTag }),
     })),
   );
 }
@@ -39,7 +40,7 @@ async function createMewsHouse(server, { landlord, tenantIds = [] }) {
   const ownerId = landlord.userId;
   const property = await createActiveProperty(server, {
     ownerId,
-    photos: (await listPhotos('mews', MEWS_ROOMS)).map(({ bytes, roomTag }) => ({
+    photos: (await getMewsPhotos()).map(({ bytes, roomTag }) => ({
       bytes,
       roomTag,
     })),
@@ -83,28 +84,26 @@ test('the Properties tab and Property detail', async ({ server, openPhone }) => 
   await createMewsHouse(server, { landlord });
   const phone = await openPhone(landlord);
   const { page } = phone;
-  const { getButton } = createEditorPage(page);
   const openCard = (title) => page.getByRole('button', { name: title }).click();
   const chooseFilter = (label) => page.getByRole('radio', { name: label }).click();
 
-  await page.getByText('Next viewing').waitFor();
-  await captureScreen(page, 'listing-tab');
+  await captureWithText(page, 'Next viewing', 'listing-tab');
   await openCard(MEWS_TITLE);
-  await page.getByText('5 questions for tenants').waitFor();
-  await captureScreen(page, 'listing-detail');
-  await getButton('More actions').click();
+  await captureWithText(page, '5 questions for tenants', 'listing-detail');
+  await captureScreen(page, 'listing-detail-end', scrollTo(getButton(page, /^Next viewing/)));
+  await pressButton(page, 'More actions');
   await captureScreen(page, 'listing-detail-menu');
-  await page.getByRole('button', { name: /^Delete/ }).click();
-  await getButton('Delete property').waitFor();
+  await pressButton(page, /^Delete/);
+  await getButton(page, 'Delete property').waitFor();
   await captureScreen(page, 'listing-detail-delete');
-  await getButton('Cancel').click();
-  await getButton('Edit').click();
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Edit');
   await captureScreen(page, 'listing-editor-stored');
-  await getButton('More bedrooms').click();
-  await getButton('Close').click();
+  await pressButton(page, 'More bedrooms');
+  await pressButton(page, 'Close');
   await phone.setOnline(false);
   await captureScreen(page, 'listing-detail-offline-unsaved');
-  await getButton('Back').click();
+  await pressButton(page, 'Back');
   await captureScreen(page, 'listing-tab-offline');
   await phone.setOnline(true);
 
@@ -112,12 +111,12 @@ test('the Properties tab and Property detail', async ({ server, openPhone }) => 
   await captureScreen(page, 'listing-tab-longest');
   await openCard(LONGEST_DETAILS.title);
   await captureScreen(page, 'listing-detail-longest');
-  await getButton('Back').click();
+  await pressButton(page, 'Back');
   await chooseFilter('Drafts');
   await captureScreen(page, 'listing-tab-drafts');
   await openCard('Studio above the bakery');
   await captureScreen(page, 'listing-detail-draft');
-  await getButton('Back').click();
+  await pressButton(page, 'Back');
   await page.getByPlaceholder('Search by title or address').fill('castle');
   await captureScreen(page, 'listing-tab-no-match');
 });
@@ -130,17 +129,15 @@ test('Property detail for a tenant', async ({ server, openPhone }) => {
 
   await page.getByRole('button', { name: MEWS_TITLE }).first().click();
   await page.getByRole('button', { name: 'Photos and floorplans' }).click();
-  await page.getByText('5 questions for your viewing').waitFor();
-  await captureScreen(page, 'listing-detail-tenant');
+  await captureWithText(page, '5 questions for your viewing', 'listing-detail-tenant');
   await page.getByRole('button', { name: 'Questionnaire' }).click();
   await captureScreen(page, 'listing-detail-tenant-questions');
   await server.firestore.doc(`properties/${property.id}`).delete();
-  await page.getByText('This property isn’t available').waitFor();
-  await captureScreen(page, 'listing-detail-unavailable');
+  await captureWithText(page, 'This property isn’t available', 'listing-detail-unavailable');
 });
 
 /** Runs in the page. The fourth upload fails, and three others pause until `finishUploads()`. */
-function installPausingUplink() {
+function installPausingUploadAdapter() {
   const PAUSE_FRACTIONS = { 3: 0.72, 5: 0.28, 6: 0.54 };
   const resumed = new Promise((resolve) => (window.finishUploads = resolve));
   let requestCount = 0;
@@ -164,73 +161,69 @@ function installPausingUplink() {
 
 test('the editor', async ({ server, openPhone }) => {
   const phone = await openPhone(await createTestUser(server), {
-    preparePage: (page) => page.addInitScript(installPausingUplink),
+    preparePage: (page) => page.addInitScript(installPausingUploadAdapter),
   });
   const { page } = phone;
   const editor = createEditorPage(page);
 
-  await page.getByText('Add your first property').waitFor();
-  await captureScreen(page, 'listing-tab-empty');
+  await captureWithText(page, 'Add your first property', 'listing-tab-empty');
   await editor.open();
   await captureScreen(page, 'listing-editor-empty');
-  await editor.getButton('Save as active').click();
+  await pressButton(page, 'Save as active');
   await captureScreen(page, 'listing-editor-invalid');
 
   const emptyFile = { name: 'IMG_0412.jpg', bytes: Buffer.alloc(0) };
-  await editor.addPhotos([...(await listPhotos('mews', MEWS_ROOMS)), emptyFile]);
-  await editor.getButton('Dismiss').waitFor();
+  await editor.addPhotos([...(await getMewsPhotos()), emptyFile]);
+  await getButton(page, 'Dismiss').waitFor();
   await captureScreen(page, 'listing-editor-import-error');
-  await editor.getButton('Dismiss').click();
+  await pressButton(page, 'Dismiss');
   for (const [index, roomTag] of MEWS_ROOMS.entries()) {
     await editor.chooseRoom(index + 1, ROOM_LABELS[roomTag]);
   }
-  await editor.getButton('Room of photo 2: Kitchen').click();
+  await pressButton(page, 'Room of photo 2: Kitchen');
   await captureScreen(page, 'listing-editor-room');
   await page.getByRole('radio', { name: 'Kitchen' }).click();
-  await editor.getButton('Options for photo 2').click();
+  await pressButton(page, 'Options for photo 2');
   await captureScreen(page, 'listing-editor-photo-menu');
-  await editor.getButton('Remove photo').click();
-  await editor.getButton('Undo').click();
+  await pressButton(page, 'Remove photo');
+  await pressButton(page, 'Undo');
   await editor.addFloorplanPdf({ name: 'Tallow Mews.pdf', bytes: await getSampleFloorplanPdf() });
-  await editor.getButton('Rename Tallow Mews.pdf').click();
+  await pressButton(page, 'Rename Tallow Mews.pdf');
   await captureScreen(page, 'listing-editor-rename');
-  await editor.getButton('Rename').click();
+  await pressButton(page, 'Rename');
   await editor.fillDetails();
   await captureScreen(page, 'listing-editor-details', scrollTo(editor.getField('Rent')));
-  await editor.getButton('Discard property').click();
+  await pressButton(page, 'Discard property');
   await captureScreen(page, 'listing-editor-discard');
-  await editor.getButton('Keep editing').click();
+  await pressButton(page, 'Keep editing');
 
-  const atCover = scrollTo(page.getByText('Cover photo'));
-  await editor.getButton('Save as active').click();
-  await editor.getButton('2 of 6 uploaded').waitFor();
-  await captureScreen(page, 'listing-editor-uploading', atCover);
-  await editor.getButton('Close').click();
+  await pressButton(page, 'Save as active');
+  await getButton(page, '2 of 6 uploaded').waitFor();
+  await captureScreen(page, 'listing-editor-uploading', scrollTo(page.getByText('Cover photo')));
+  await pressButton(page, 'Close');
   await captureScreen(page, 'listing-tab-uploading');
   await page.evaluate(() => window.finishUploads());
-  await editor.getButton('1 upload failed · Review').click();
-  await captureScreen(page, 'listing-editor-failed');
+  await pressButton(page, '1 upload failed · Review');
+  await captureScreen(page, 'listing-editor-failed', scrollTo(getButton(page, /^Retry photo/)));
 
   await phone.setOnline(false);
   await captureScreen(page, 'listing-editor-offline');
-  await editor.getButton('Stop saving').click();
-  await editor.getButton('Close').click();
+  await pressButton(page, 'Stop saving');
+  await pressButton(page, 'Close');
   await editor.open();
   await captureScreen(page, 'listing-tab-resume');
 });
 
+/** Runs in the page. The stored drafts never load, so the tab stays in its loading state. */
+function installBlockingStorageAdapter() {
+  window.customizePorchlightAdapters = (adapters) => {
+    adapters.asyncStorage = { ...adapters.asyncStorage, getAllKeys: () => new Promise(() => {}) };
+  };
+}
+
 test('the Properties tab while loading', async ({ server, openPhone }) => {
-  const landlord = await createTestUser(server);
-  const phone = await openPhone(landlord, {
-    preparePage: (page) =>
-      page.addInitScript(() => {
-        window.customizePorchlightAdapters = (adapters) => {
-          adapters.asyncStorage = {
-            ...adapters.asyncStorage,
-            getAllKeys: () => new Promise(() => {}),
-          };
-        };
-      }),
+  const phone = await openPhone(await createTestUser(server), {
+    preparePage: (page) => page.addInitScript(installBlockingStorageAdapter),
   });
 
   await phone.page.getByRole('heading', { name: 'Properties' }).waitFor();

@@ -5,9 +5,9 @@ import { finishViewing } from '../../functions/src/viewings/endViewing.js';
 import { createCallViewing } from '../fixtures/call.js';
 import { createComment } from '../fixtures/notes.js';
 import { createActiveProperty } from '../fixtures/properties.js';
-import { pressButton } from '../support/browser/buttons.js';
+import { getButton, pressButton } from '../support/browser/buttons.js';
 import { joinCall, removeCamera, waitForVideo } from '../support/browser/calls.js';
-import { captureScreen, captureWithText } from '../support/browser/captureScreen.js';
+import { captureScreen, captureWithText, scrollTo } from '../support/browser/captureScreen.js';
 import { COMMIT_REQUESTS, openPanel, postComment } from '../support/browser/noteSteps.js';
 import { expect, test } from '../support/browser/test.js';
 
@@ -93,7 +93,7 @@ test('screenshots and unsent notes', async ({ server, openPhone, allowFailedRequ
   await pressButton(page, 'Screenshot');
   await captureWithText(page, 'Keep “Kitchen”', 'notes-tag-sheet');
   await pressButton(page, 'Keep “Kitchen”');
-  await page.getByRole('button', { name: /, Kitchen$/ }).click();
+  await pressButton(page, /, Kitchen$/);
   await captureWithText(page, 'Save to Photos', 'notes-viewer');
   await pressButton(page, 'Change room');
   await captureWithText(page, 'Balcony', 'notes-viewer-rooms');
@@ -116,12 +116,9 @@ test('screenshots and unsent notes', async ({ server, openPhone, allowFailedRequ
   await captureScreen(page, 'notes-comments-failed');
   await selectTab(page, 'Captures');
   await captureWithText(page, 'Garden', 'notes-captures');
-  await page.getByRole('button', { name: /Garden, Not sent$/ }).click();
+  await pressButton(page, /Garden, Not sent$/);
   await captureWithText(page, /only on this phone/, 'notes-viewer-failed');
 
   await finishViewing(server, viewing.id);
-  const sendButton = page.getByRole('button', { name: 'Send as message' });
-  await captureScreen(page, 'notes-unsent', {
-    beforeCapture: () => sendButton.scrollIntoViewIfNeeded(),
-  });
+  await captureScreen(page, 'notes-unsent', scrollTo(getButton(page, 'Send as message')));
 });

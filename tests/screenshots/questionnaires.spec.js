@@ -6,7 +6,8 @@ import {
 import { createActiveProperty } from '../fixtures/properties.js';
 import { openOwnPropertyDetail } from '../fixtures/propertyDetail.js';
 import { createQuestionnaire } from '../fixtures/questionnaires.js';
-import { captureScreen } from '../support/browser/captureScreen.js';
+import { pressButton } from '../support/browser/buttons.js';
+import { captureScreen, captureWithText, scrollTo } from '../support/browser/captureScreen.js';
 import { expect, test } from '../support/browser/test.js';
 
 const LONGEST_TEXT = 'Would you be happy to look after the garden? '
@@ -20,28 +21,26 @@ test('builder', async ({ server, openPhone }) => {
     title: 'Garden cottage',
   });
   await createQuestionnaire(server, source, SUGGESTED_QUESTIONS.slice(4));
-  await page.getByRole('button', { name: 'Questionnaire' }).click();
-  await expect(page.getByText('Ask what matters to you')).toBeVisible();
-  await captureScreen(page, 'questionnaire-empty');
+  await pressButton(page, /Questionnaire/);
+  await captureWithText(page, 'Ask what matters to you', 'questionnaire-empty');
 
-  await page.getByRole('button', { name: 'Copy from another property' }).click();
+  await pressButton(page, 'Copy from another property');
   await captureScreen(page, 'questionnaire-copy');
-  await page.getByRole('button', { name: 'Garden cottage' }).click();
+  await pressButton(page, /Garden cottage/);
   await expect(page.getByText('4 questions copied')).toBeVisible();
   await expect(page.getByText('4 questions copied')).toBeHidden();
   await captureScreen(page, 'questionnaire-list');
 
-  await page.getByRole('button', { name: 'Options for question 2' }).click();
+  await pressButton(page, 'Options for question 2');
   await captureScreen(page, 'questionnaire-actions');
-  await page.getByRole('button', { name: 'Edit', exact: true }).click();
-  await expect(page.getByText('What tenants see')).toBeVisible();
-  await captureScreen(page, 'questionnaire-edit-choice');
+  await pressButton(page, 'Edit');
+  await captureWithText(page, 'What tenants see', 'questionnaire-edit-choice');
   await page.getByRole('combobox', { name: 'Answer type' }).selectOption('scale');
   await page.getByRole('textbox', { name: 'Question', exact: true }).fill('');
-  await page.getByRole('button', { name: 'Done' }).click();
+  await pressButton(page, 'Done');
   await captureScreen(page, 'questionnaire-edit-invalid');
 
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await pressButton(page.getByRole('dialog'), 'Close');
   await captureScreen(page, 'questionnaire-discard');
 });
 
@@ -49,9 +48,7 @@ test('full questionnaire with the longest text', async ({ server, openPhone }) =
   const { page, property } = await openOwnPropertyDetail({ server, openPhone });
   const contents = Array.from({ length: QUESTION_MAX_COUNT }, () => ({ text: LONGEST_TEXT }));
   await createQuestionnaire(server, property, contents);
-  await page.getByRole('button', { name: 'Questionnaire' }).click();
+  await pressButton(page, /Questionnaire/);
 
-  await captureScreen(page, 'questionnaire-full', {
-    beforeCapture: () => page.getByText('That’s the limit').scrollIntoViewIfNeeded(),
-  });
+  await captureScreen(page, 'questionnaire-full', scrollTo(page.getByText('That’s the limit')));
 });

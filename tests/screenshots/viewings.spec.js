@@ -6,8 +6,8 @@ import {
   createSampleViewings,
   getNoonInDays,
 } from '../fixtures/sampleViewings.js';
-import { getButton } from '../support/browser/buttons.js';
-import { captureScreen, scrollTo } from '../support/browser/captureScreen.js';
+import { getButton, pressButton } from '../support/browser/buttons.js';
+import { captureScreen, captureWithText, scrollTo } from '../support/browser/captureScreen.js';
 import { expect, test } from '../support/browser/test.js';
 import { openViewingsTab, pickStartTime } from '../support/browser/viewingSteps.js';
 import { createTestUser, createUniqueEmail } from '../support/users.js';
@@ -22,39 +22,37 @@ test('host tab and viewing detail', async ({ server, openPhone }) => {
   await expect(page.getByText('Next viewing', { exact: true })).toBeVisible();
   await captureScreen(page, 'viewings-host');
   await captureScreen(page, 'viewings-host-end', scrollTo(getButton(page, /Nobody joined/)));
-  await getButton(page, 'See all').click();
+  await pressButton(page, 'See all');
   await captureScreen(page, 'viewings-host-past');
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
 
   await server.firestore
     .doc(`invites/${viewings.next.invites[2].id}`)
     .update({ deliveryState: 'failed' });
   await expect(page.getByText('1 invitation not delivered')).toBeVisible();
   await captureScreen(page, 'viewings-host-undelivered', scrollTo(getButton(page, 'Review')));
-  await getButton(page, 'Review').click();
-  await expect(page.getByText('Anya Brandt')).toBeVisible();
-  await captureScreen(page, 'viewings-detail');
-  await getButton(page, /Anya Brandt/).click();
+  await pressButton(page, 'Review');
+  await captureWithText(page, 'Anya Brandt', 'viewings-detail');
+  await pressButton(page, /Anya Brandt/);
   await captureScreen(page, 'viewings-detail-invitee');
-  await getButton(page, 'Withdraw invitation').click();
+  await pressButton(page, 'Withdraw invitation');
   await captureScreen(page, 'viewings-detail-withdraw');
-  await getButton(page, 'Keep invitation').click();
-  await getButton(page, 'Invite more').click();
+  await pressButton(page, 'Keep invitation');
+  await pressButton(page, 'Invite more');
   await page.getByRole('textbox').fill('sam.okoye@example.com, ');
   await captureScreen(page, 'viewings-detail-invite-more');
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Cancel viewing').click();
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Cancel viewing');
   await captureScreen(page, 'viewings-detail-cancel');
-  await getButton(page, 'Keep viewing').click();
-  await getButton(page, 'Reschedule').click();
+  await pressButton(page, 'Keep viewing');
+  await pressButton(page, 'Reschedule');
   await captureScreen(page, 'viewings-reschedule');
 
   await openViewing(viewings.ended);
   await expect(page.getByRole('heading', { name: 'Reports' })).toBeVisible();
   await captureScreen(page, 'viewings-detail-ended');
   await openViewing(viewings.cancelled);
-  await expect(page.getByText('This viewing was cancelled')).toBeVisible();
-  await captureScreen(page, 'viewings-detail-cancelled');
+  await captureWithText(page, 'This viewing was cancelled', 'viewings-detail-cancelled');
 });
 
 test('schedule form', async ({ server, openPhone }) => {
@@ -62,35 +60,32 @@ test('schedule form', async ({ server, openPhone }) => {
   const phone = await openPhone(host);
   const { page } = phone;
   await openViewingsTab(page);
-  await expect(page.getByText('Schedule your first viewing')).toBeVisible();
-  await captureScreen(page, 'viewings-host-empty');
-  await getButton(page, 'Schedule viewing').click();
-  await expect(page.getByText('List a property first')).toBeVisible();
-  await captureScreen(page, 'viewings-schedule-no-property');
-  await getButton(page, 'Close').click();
+  await captureWithText(page, 'Schedule your first viewing', 'viewings-host-empty');
+  await pressButton(page, 'Schedule viewing');
+  await captureWithText(page, 'List a property first', 'viewings-schedule-no-property');
+  await pressButton(page, 'Close');
 
   await createSampleHome(server, { home: 'mews', ownerId: host.userId });
   const loft = await createSampleHome(server, { home: 'loft', ownerId: host.userId });
   const startsAt = getNoonInDays(4);
   await createViewing(server, { hostId: host.userId, property: loft, startsAt, durationMin: 90 });
-  await getButton(page, 'New viewing').click();
-  await getButton(page, 'Send invitations').click();
+  await pressButton(page, 'New viewing');
+  await pressButton(page, 'Send invitations');
   await captureScreen(page, 'viewings-schedule-errors');
-  await getButton(page, /Choose a property/).click();
+  await pressButton(page, /Choose a property/);
   await captureScreen(page, 'viewings-schedule-property');
   await page.getByRole('radio', { name: /Mews house/ }).click();
   await page.getByRole('textbox').fill('anya.brandt@example.com, joel.varley@example.com');
   await captureScreen(page, 'viewings-schedule');
-  await getButton(page, /^Date,/).click();
+  await pressButton(page, /^Date,/);
   await captureScreen(page, 'viewings-schedule-date');
-  await getButton(page, 'Done').click();
+  await pressButton(page, 'Done');
   await pickStartTime(page, { date: format(startsAt, 'yyyy-MM-dd'), time: '13:00' });
-  await expect(page.getByText('This overlaps another viewing')).toBeVisible();
-  await captureScreen(page, 'viewings-schedule-overlap');
+  await captureWithText(page, 'This overlaps another viewing', 'viewings-schedule-overlap');
   await phone.setOnline(false);
-  await getButton(page, 'Send 2 invitations').click();
+  await pressButton(page, 'Send 2 invitations');
   await captureScreen(page, 'viewings-schedule-offline');
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
   await captureScreen(page, 'viewings-schedule-discard');
 });
 
@@ -98,8 +93,7 @@ test('tenant tab and invites', async ({ server, openPhone }) => {
   const { tenant, viewings } = await createSampleViewings(server);
   const phone = await openPhone(tenant);
   const { page } = phone;
-  await expect(page.getByText(/Report ready/)).toBeVisible();
-  await captureScreen(page, 'viewings-tenant');
+  await captureWithText(page, /Report ready/, 'viewings-tenant');
   await captureScreen(page, 'viewings-tenant-end', scrollTo(getButton(page, /· Declined/)));
 
   const expectedTexts = {
@@ -113,12 +107,10 @@ test('tenant tab and invites', async ({ server, openPhone }) => {
   };
   for (const [name, text] of Object.entries(expectedTexts)) {
     await phone.openLink(getInviteLink(server, viewings[name].invites[0].id));
-    await expect(page.getByText(text)).toBeVisible();
-    await captureScreen(page, `viewings-invite-${name}`);
+    await captureWithText(page, text, `viewings-invite-${name}`);
   }
   await phone.openLink(getInviteLink(server, viewings.next.invites[2].id));
-  await expect(page.getByText('This viewing is invite-only')).toBeVisible();
-  await captureScreen(page, 'viewings-invite-only');
+  await captureWithText(page, 'This viewing is invite-only', 'viewings-invite-only');
 
   await phone.setOnline(false);
   await phone.restart();
@@ -142,8 +134,7 @@ test('invite links before verification', async ({ server, openPhone }) => {
   await captureScreen(visitor.page, 'viewings-invite-signed-out');
 
   const phone = await openPhone(tenant);
-  await expect(phone.page.getByText('Viewings arrive by invitation')).toBeVisible();
-  await captureScreen(phone.page, 'viewings-tenant-empty');
+  await captureWithText(phone.page, 'Viewings arrive by invitation', 'viewings-tenant-empty');
   await phone.openLink(link);
   await expect(getButton(phone.page, 'Verify e-mail to accept')).toBeVisible();
   await captureScreen(phone.page, 'viewings-invite-unverified');
@@ -160,8 +151,7 @@ test('loading and history only', async ({ server, openPhone }) => {
   });
   const { page } = await openPhone(host);
   await openViewingsTab(page);
-  await expect(page.getByText('Nothing coming up')).toBeVisible();
-  await captureScreen(page, 'viewings-host-history-only');
+  await captureWithText(page, 'Nothing coming up', 'viewings-host-history-only');
 
   const visitor = await openPhone(null);
   await visitor.page.route('**/getInvitePreview', () => {});
@@ -176,8 +166,7 @@ test('loading and history only', async ({ server, openPhone }) => {
 test('invalid invite link', async ({ server, openPhone, allowFailedRequests }) => {
   allowFailedRequests(/getInvitePreview/);
   const { page } = await openPhone(null, { link: getInviteLink(server, 'missing') });
-  await expect(page.getByText('This link doesn’t work')).toBeVisible();
-  await captureScreen(page, 'viewings-invite-invalid');
+  await captureWithText(page, 'This link doesn’t work', 'viewings-invite-invalid');
 });
 
 test('longest text', async ({ server, openPhone }) => {
@@ -206,14 +195,12 @@ test('longest text', async ({ server, openPhone }) => {
   const link = getInviteLink(server, invites[0].id);
 
   const hostPhone = await openPhone(host, { link });
-  await expect(hostPhone.page.getByText('Joined')).toBeVisible();
-  await captureScreen(hostPhone.page, 'viewings-detail-live-long');
+  await captureWithText(hostPhone.page, 'Joined', 'viewings-detail-live-long');
 
   const { page } = await openPhone(invitee, { link });
   await expect(getButton(page, 'Switch to tenant')).toBeVisible();
   await captureScreen(page, 'viewings-invite-landlord-long');
-  await getButton(page, 'Switch to tenant').click();
-  await getButton(page, 'Back').click();
-  await expect(page.getByText('1 new')).toBeVisible();
-  await captureScreen(page, 'viewings-tenant-long');
+  await pressButton(page, 'Switch to tenant');
+  await pressButton(page, 'Back');
+  await captureWithText(page, '1 new', 'viewings-tenant-long');
 });

@@ -68,6 +68,7 @@ describe('for a tenant', () => {
   test('has none of the owner’s actions', async () => {
     await renderDetail({ user: TENANT });
 
+    expect(screen.getByRole('button', { name: 'Message landlord' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Edit|More actions|Schedule/ })).toBeNull();
   });
 

@@ -117,16 +117,18 @@ describe('an upload', () => {
     await findAndPressButton('Save as active');
   }
 
-  test('stops its bar at 100%, and offers Retry after a server error', async () => {
-    let failUpload;
+  test('stops its bar at 100% when more bytes than the total are reported', async () => {
     await saveOnePhoto((storageKey, file, onProgress) => {
       onProgress({ bytesSent: 712_704, totalBytes: 400_155 });
-      return new Promise((_, reject) => (failUpload = reject));
+      return new Promise(() => {});
     });
+
     const bar = await screen.findByRole('progressbar', { name: 'Uploading photo 1' });
     expect(bar).toHaveAccessibilityValue({ now: 100 });
+  });
 
-    failUpload(new AppError('unavailable', 'uploadMedia responded with HTTP 500'));
+  test('offers Retry after a server error', async () => {
+    await saveOnePhoto(() => Promise.reject(new AppError('unavailable', 'HTTP 500')));
 
     expect(await screen.findByRole('button', { name: 'Retry photo 1' })).toBeOnTheScreen();
   });

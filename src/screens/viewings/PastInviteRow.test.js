@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
-import { fireEventAsync, screen } from '@testing-library/react-native';
 import { createFakeLiveQuery } from '../../../tests/support/fakeServices.js';
 import { renderScreen } from '../../../tests/support/renderScreen.js';
+import { pressButton } from '../../../tests/support/screenSteps.js';
 import { ClosedInvite } from '../invites/ClosedInvite.js';
 import { PastInviteRow } from './PastInviteRow.js';
 
@@ -27,7 +27,7 @@ test.each([
     routeNames: ['Report'],
   });
 
-  await fireEventAsync.press(screen.getByRole('button', { name: /report/i }));
+  await pressButton(/report/i);
 
   expect(navigation.getCurrentRoute().params).toEqual({ viewingId: 'v1', tenantId: 'user-1' });
 });

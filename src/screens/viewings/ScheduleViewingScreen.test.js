@@ -50,7 +50,7 @@ test('offers no form without an active property', async () => {
 });
 
 test('sends an address that is typed but not yet added', async () => {
-  const { scheduleViewing, navigation } = await renderForm();
+  const { scheduleViewing } = await renderForm();
   await enterInvitees('Ana@example.com');
 
   await pressButton('Send 1 invitation');
@@ -58,6 +58,14 @@ test('sends an address that is typed but not yet added', async () => {
   expect(scheduleViewing).toHaveBeenCalledWith(
     expect.objectContaining({ propertyId: 'p1', durationMin: 30, emails: ['ana@example.com'] }),
   );
+});
+
+test('opens the viewing once it is scheduled', async () => {
+  const { navigation } = await renderForm();
+  await enterInvitees('ana@example.com,');
+
+  await pressButton('Send 1 invitation');
+
   expect(navigation.getCurrentRoute().name).toBe('ViewingDetail');
 });
 
@@ -100,7 +108,7 @@ describe('the Android pickers', () => {
   const DAY = new Date(2099, 2, 20);
   const TIME = new Date(2000, 0, 1, 7, 45);
 
-  /** Answers each system dialog with `results[mode]`, or dismisses it. */
+  /** Resolves each system dialog with `results[mode]`, or dismisses it. */
   function renderWithDialogs(results) {
     DateTimePickerAndroid.open
       .mockReset()
