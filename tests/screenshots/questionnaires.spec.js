@@ -35,6 +35,12 @@ test('builder', async ({ server, openPhone }) => {
   await captureScreen(page, 'questionnaire-actions');
   await pressButton(page, 'Edit');
   await captureWithText(page, 'What tenants see', 'questionnaire-edit-choice');
+  await pressButton(page, 'Remove option 4');
+  await pressButton(page, 'Remove option 3');
+  const secondOption = page.getByRole('textbox', { name: 'Option 2' });
+  await secondOption.fill('');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'questionnaire-edit-option-missing', scrollTo(secondOption));
   await page.getByRole('combobox', { name: 'Answer type' }).selectOption('scale');
   await page.getByRole('textbox', { name: 'Question', exact: true }).fill('');
   await pressButton(page, 'Done');

@@ -8,7 +8,7 @@ import { StoredImage } from '../media/StoredImage.js';
 const THUMBNAIL_SIZE = 56;
 
 /**
- * A property record or summary as a row: its cover, its title and up to two `details` lines, of
+ * A property record or summary as a row: its cover, its title and up to two `details`, of
  * which empty ones are skipped. With `onPress` it is a button, and ends in a chevron unless
  * `trailing` is given (null for nothing).
  */
@@ -37,7 +37,7 @@ export function PropertyRow({
           {property.title}
         </AppText>
         {details.filter(Boolean).map((detail, index) => (
-          <AppText key={index} variant="label" color={detailColor} numberOfLines={1}>
+          <AppText key={index} variant="label" color={detailColor} numberOfLines={2}>
             {detail}
           </AppText>
         ))}

@@ -26,7 +26,7 @@ export function InviteeField({ invitees, ...inputProps }) {
         label="Invite tenants"
         counter={`${invitees.totalCount} of ${MAX_INVITEE_COUNT}`}
         icon="email-outline"
-        placeholder="Add an e-mail address"
+        placeholder="E-mail address"
         inputMode="email"
         autoCapitalize="none"
         autoComplete="off"

@@ -15,6 +15,6 @@ export function ViewingSection({ children, ...headerProps }) {
 const styles = StyleSheet.create({
   // The header is as tall as its optional button, so it supplies its own spacing.
   section: { marginTop: -spacing.sm },
-  header: { minHeight: sizes.touchTarget },
+  header: { minHeight: sizes.touchTarget + spacing.xs, paddingBottom: spacing.xs },
   content: { gap: spacing.md },
 });

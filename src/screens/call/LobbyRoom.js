@@ -59,6 +59,12 @@ export function LobbyRoom({ viewing, wasDisconnected, onBack, onJoined }) {
         <CameraControl media={media} />
         <FlipControl media={media} />
       </View>
+      <View style={styles.audience}>
+        <Icon name="lock-outline" size={18} color={colors.secondaryOnDark} />
+        <AppText variant="caption" color={colors.secondaryOnDark} style={styles.audienceText}>
+          {describeAudience(viewing, isHost)}
+        </AppText>
+      </View>
       <Card isDark isPadded={false} style={styles.card}>
         <PropertyRow
           isDark
@@ -66,12 +72,6 @@ export function LobbyRoom({ viewing, wasDisconnected, onBack, onJoined }) {
           details={[formatTimeRange(viewing.startsAt, viewing.endsAt, now), attendance]}
         />
       </Card>
-      <View style={styles.audience}>
-        <Icon name="lock-outline" size={18} color={colors.secondaryOnDark} />
-        <AppText variant="caption" color={colors.secondaryOnDark} style={styles.audienceText}>
-          {describeAudience(viewing, isHost)}
-        </AppText>
-      </View>
       <PermissionSheet media={media} />
     </Screen>
   );

@@ -20,7 +20,7 @@ function MessageCard({ icon, title, message, isCompact }) {
         weight="semibold"
         align="center"
         color={colors.onDark}
-        numberOfLines={2}
+        numberOfLines={isCompact ? 2 : 3}
         style={styles.title}
       >
         {title}

@@ -11,19 +11,19 @@ import { TextField } from '../../components/common/TextField.js';
 
 export function OptionFields({ control }) {
   const {
-    field: { value: options, onChange },
+    field: { value: options, onChange, ref },
     fieldState: { error },
   } = useController({ control, name: 'options' });
+  // A failed submit focuses the input that has `ref`, which brings its error into view.
+  const blankIndex = options.findIndex((option) => option.trim() === '');
+  const errorIndex = blankIndex === -1 ? options.length - 1 : blankIndex;
 
   return (
-    <Field
-      label="Options"
-      counter={`${options.length} of ${OPTION_MAX_COUNT}`}
-      error={error?.message}
-    >
+    <Field label="Options" counter={`${options.length} of ${OPTION_MAX_COUNT}`}>
       {options.map((option, index) => (
         <TextField
           key={index}
+          {...(index === errorIndex && { ref, error: error?.message })}
           aria-label={`Option ${index + 1}`}
           placeholder={`Option ${index + 1}`}
           maxLength={OPTION_MAX_LENGTH}

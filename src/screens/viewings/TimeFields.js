@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText.js';
 import { Button } from '../../components/common/Button.js';
@@ -11,7 +10,7 @@ import { Sheet } from '../../components/common/Sheet.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useStartTimePicker } from '../../hooks/viewings/useStartTimePicker.js';
 import { colors, spacing } from '../../theme/index.js';
-import { formatTime } from '../../utils/dates.js';
+import { formatDate, formatTime } from '../../utils/dates.js';
 
 const DURATION_OPTIONS_MIN = [15, 30, 45, 60, 75, 90];
 
@@ -71,7 +70,7 @@ export function TimeFields({ time }) {
           <PickerBox
             label="Date"
             icon="calendar-blank-outline"
-            text={format(startsAt, 'EEE d MMM yyyy')}
+            text={formatDate(startsAt, time.now)}
             isInvalid={isInvalid}
             onPress={() => openPicker('date')}
             style={styles.date}
