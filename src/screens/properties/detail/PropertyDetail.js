@@ -1,20 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/common/Button.js';
 import { Card } from '../../../components/common/Card.js';
-import { IconButton } from '../../../components/common/IconButton.js';
 import { LightStatusBar } from '../../../components/common/LightStatusBar.js';
 import { OfflineBanner } from '../../../components/common/OfflineBanner.js';
 import { Screen } from '../../../components/common/Screen.js';
 import { NextViewingLink } from '../../../components/properties/NextViewingLink.js';
 import { useUnsavedDraft } from '../../../hooks/properties/useUnsavedDraft.js';
 import { useConnectivity } from '../../../hooks/useConnectivity.js';
+import { useLayoutSize } from '../../../hooks/useLayoutSize.js';
 import { useSession } from '../../../hooks/useSession.js';
 import { useUpcomingViewings } from '../../../hooks/viewings/useUpcomingViewings.js';
-import { colors, spacing } from '../../../theme/index.js';
+import { spacing } from '../../../theme/index.js';
 import { DraftStatusLink } from '../DraftStatusLink.js';
 import { Description } from './Description.js';
+import { DetailHeader } from './DetailHeader.js';
 import { OwnerActionBar } from './OwnerActionBar.js';
 import { OwnerMenu } from './OwnerMenu.js';
 import { PhotoPager } from './PhotoPager.js';
@@ -24,7 +25,9 @@ import { ResourceRows } from './ResourceRows.js';
 /** The property as its owner or an accepted tenant sees it. */
 export function PropertyDetail({ property, mediaQuery }) {
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
+  const [headerSize, handleHeaderLayout] = useLayoutSize();
+  const [pagerSize, handlePagerLayout] = useLayoutSize();
+  const [isPastPhotos, setIsPastPhotos] = useState(false);
   const connectivity = useConnectivity();
   const { userId } = useSession();
   const { id: propertyId, ownerId, title } = property;
@@ -43,6 +46,11 @@ export function PropertyDetail({ property, mediaQuery }) {
     navigation.navigate('Gallery', { title, photos, initialIndex });
   }
 
+  function handleScroll({ nativeEvent: { contentOffset } }) {
+    if (headerSize && pagerSize)
+      setIsPastPhotos(contentOffset.y > pagerSize.height - headerSize.height);
+  }
+
   const footer = isOwner ? (
     <OwnerActionBar property={property} onEdit={openEditor} />
   ) : (
@@ -56,22 +64,22 @@ export function PropertyDetail({ property, mediaQuery }) {
   );
 
   return (
-    <View style={styles.container}>
+    <Screen isEdgeToEdge isScrollable={false} footer={footer}>
       <LightStatusBar />
-      <Screen isEdgeToEdge footer={footer} contentStyle={styles.scrollContent}>
-        <View>
+      <DetailHeader
+        title={title}
+        isSolid={isPastPhotos}
+        trailing={
+          isOwner && <OwnerMenu property={property} upcomingViewingCount={viewings.length} />
+        }
+        onBack={() => navigation.goBack()}
+        onLayout={handleHeaderLayout}
+      />
+      <ScrollView bounces={false} scrollEventThrottle={16} onScroll={handleScroll}>
+        <View onLayout={handlePagerLayout}>
           <PhotoPager photos={photos} onOpenPhoto={openGallery} />
-          <View style={[styles.controls, { top: insets.top + spacing.sm }]}>
-            <IconButton
-              variant="overlay"
-              icon="arrow-left"
-              label="Back"
-              onPress={() => navigation.goBack()}
-            />
-            {isOwner && <OwnerMenu property={property} upcomingViewingCount={viewings.length} />}
-          </View>
-          <OfflineBanner {...connectivity} />
         </View>
+        <OfflineBanner {...connectivity} />
         <View style={styles.sections}>
           {draft && (
             <Card isPadded={false}>
@@ -90,29 +98,11 @@ export function PropertyDetail({ property, mediaQuery }) {
             </Card>
           )}
         </View>
-      </Screen>
-      <View style={[styles.statusBarScrim, { height: insets.top }]} />
-    </View>
+      </ScrollView>
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
-  scrollContent: { paddingHorizontal: 0, paddingTop: 0 },
-  controls: {
-    position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
-  sections: { gap: spacing.lg, paddingHorizontal: spacing.gutter },
-  statusBarScrim: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    backgroundColor: colors.scrim,
-  },
+  sections: { gap: spacing.lg, padding: spacing.gutter, paddingBottom: spacing.xl },
 });
