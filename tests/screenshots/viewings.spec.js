@@ -111,10 +111,16 @@ test('tenant tab and invites', async ({ server, openPhone }) => {
   }
   await phone.openLink(getInviteLink(server, viewings.next.invites[2].id));
   await captureWithText(page, 'This viewing is invite-only', 'viewings-invite-only');
+});
 
+// No capture may precede the restart: its DevTools session resets `navigator.onLine` on a reload.
+test('tenant tab after an offline restart', async ({ server, openPhone }) => {
+  const { tenant } = await createSampleViewings(server);
+  const phone = await openPhone(tenant);
+  await expect(phone.page.getByText(/Report ready/)).toBeVisible();
   await phone.setOnline(false);
   await phone.restart();
-  await captureScreen(page, 'viewings-tenant-offline');
+  await captureWithText(phone.page, 'You’re offline', 'viewings-tenant-offline');
 });
 
 test('invite links before verification', async ({ server, openPhone }) => {
