@@ -21,7 +21,8 @@ export const tones = {
   amber: { text: colors.onWarningTint, fill: colors.warningTint },
   red: { text: '#991B1B', fill: '#FEE2E2' },
   blue: { text: '#1E40AF', fill: '#DBEAFE' },
-  grey: { text: '#475569', fill: '#F1F5F9' },
+  // This fill alone barely shows on the page.
+  grey: { text: '#475569', fill: '#F1F5F9', border: colors.cardBorder },
   overlay: { text: colors.onDark, fill: colors.overlay },
 };
 

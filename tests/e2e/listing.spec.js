@@ -3,6 +3,7 @@ import { createPdfBytes } from '../fixtures/media.js';
 import { createActiveProperty } from '../fixtures/properties.js';
 import { createPhotoFiles, readListing } from '../fixtures/propertyEditor.js';
 import { createEditorPage } from '../fixtures/propertyEditorPage.js';
+import { getButton, pressButton } from '../support/browser/buttons.js';
 import { expect, test } from '../support/browser/test.js';
 import { createTestUser } from '../support/users.js';
 
@@ -20,10 +21,11 @@ async function openLandlordPhone({ server, openPhone, hasProperty = false }) {
   return { phone, page, editor: createEditorPage(page), ownerId, property, listProperties };
 }
 
-async function fillNewProperty(editor, photoCount) {
+async function fillNewProperty(page, photoCount) {
+  const editor = createEditorPage(page);
   await editor.open();
   await editor.addPhotos(await createPhotoFiles(photoCount));
-  await editor.getButton(`Options for photo ${photoCount}`).waitFor();
+  await getButton(page, `Options for photo ${photoCount}`).waitFor();
   await editor.fillDetails();
 }
 
@@ -35,20 +37,20 @@ test(
   async ({ server, openPhone }) => {
     const { page, editor, listProperties } = await openLandlordPhone({ server, openPhone });
     await expect(page.getByText('Add your first property')).toBeVisible();
-    await fillNewProperty(editor, 2);
+    await fillNewProperty(page, 2);
     const bytes = await createPdfBytes({ pageCount: 2 });
     await editor.addFloorplanPdf({ name: 'Plan été #2.PDF', bytes });
 
-    await editor.getButton('Save as active').dblclick();
+    await getButton(page, 'Save as active').dblclick();
 
-    await expect(editor.getButton('Schedule viewing')).toBeVisible();
+    await expect(getButton(page, 'Schedule viewing')).toBeVisible();
     expect(await listProperties()).toMatchObject([
       { status: 'active', rentAmount: 1850, photoCount: 2 },
     ]);
-    await editor.getButton('Open photo 1 of 2').click();
+    await pressButton(page, 'Open photo 1 of 2');
     await expect(page.getByRole('heading', { name: 'Photos' })).toBeVisible();
     await expect(page.getByText('1 of 2').filter({ visible: true })).toBeVisible();
-    await editor.getButton('Close').click();
+    await pressButton(page, 'Close');
     await page.getByRole('button', { name: 'Plan été #2.PDF' }).click();
     await expect(page.getByText('Page 1 of 2')).toBeVisible();
   },
@@ -63,7 +65,7 @@ test(
     await editor.fillDetails();
     await editor.getField('Description').fill('Sunny');
 
-    await editor.getButton('Save as active').click();
+    await pressButton(page, 'Save as active');
 
     await expect(page.getByText('Add at least one photo')).toBeInViewport();
     expect(await listProperties()).toEqual([]);
@@ -72,18 +74,18 @@ test(
 
 test('a failed Save scrolls to the invalid field', async ({ server, openPhone }) => {
   const { page, editor } = await openLandlordPhone({ server, openPhone });
-  await fillNewProperty(editor, 6);
+  await fillNewProperty(page, 6);
   await editor.getField('Rent').fill('12.34.56');
   await page.getByText('Cover photo').scrollIntoViewIfNeeded();
 
-  await editor.getButton('Save as active').click();
+  await pressButton(page, 'Save as active');
 
   await expect(page.getByText('Check the digits and separators')).toBeInViewport();
 });
 
 test('typed values and photos return after the app is killed', async ({ server, openPhone }) => {
   const { phone, page, editor } = await openLandlordPhone({ server, openPhone });
-  await fillNewProperty(editor, 2);
+  await fillNewProperty(page, 2);
 
   await phone.restart();
   await editor.open();
@@ -95,14 +97,14 @@ test('typed values and photos return after the app is killed', async ({ server, 
 });
 
 test('a save continues outside the editor and after a restart', async ({ server, openPhone }) => {
-  const { phone, page, editor, listProperties } = await openLandlordPhone({ server, openPhone });
+  const { phone, page, listProperties } = await openLandlordPhone({ server, openPhone });
   // A request that the handler leaves unanswered stays pending.
   await page.route(UPLOAD_URL, () => {}, { times: 2 });
-  await fillNewProperty(editor, 2);
-  await editor.getButton('Save as active').click();
-  await expect(editor.getButton('Cancel upload of photo 2')).toBeVisible();
-  await editor.getButton('Close').click();
-  await expect(editor.getButton('0 of 2 uploaded')).toBeVisible();
+  await fillNewProperty(page, 2);
+  await pressButton(page, 'Save as active');
+  await expect(getButton(page, 'Cancel upload of photo 2')).toBeVisible();
+  await pressButton(page, 'Close');
+  await expect(getButton(page, '0 of 2 uploaded')).toBeVisible();
   await expect(getCard(page)).toContainText('Publishing');
 
   await phone.restart();
@@ -113,26 +115,26 @@ test('a save continues outside the editor and after a restart', async ({ server,
 
 test('a failed upload is retried', async ({ server, openPhone, allowFailedRequests }) => {
   allowFailedRequests(UPLOAD_URL);
-  const { page, editor } = await openLandlordPhone({ server, openPhone });
+  const { page } = await openLandlordPhone({ server, openPhone });
   await page.route(UPLOAD_URL, (route) => route.fulfill({ status: 500 }), { times: 1 });
-  await fillNewProperty(editor, 2);
-  await editor.getButton('Save as active').click();
+  await fillNewProperty(page, 2);
+  await pressButton(page, 'Save as active');
   await expect(page.getByText('Upload failed', { exact: true })).toBeVisible();
 
   await page.getByRole('button', { name: /^Retry photo/ }).click();
 
-  await expect(editor.getButton('Open photo 1 of 2')).toBeVisible();
+  await expect(getButton(page, 'Open photo 1 of 2')).toBeVisible();
 });
 
 test('a save made offline is published on reconnection', async ({ server, openPhone }) => {
-  const { phone, page, editor } = await openLandlordPhone({ server, openPhone });
-  await fillNewProperty(editor, 1);
+  const { phone, page } = await openLandlordPhone({ server, openPhone });
+  await fillNewProperty(page, 1);
   await phone.setOnline(false);
-  await editor.getButton('Save as active').click();
-  await editor.getButton('Done').click();
+  await pressButton(page, 'Save as active');
+  await pressButton(page, 'Done');
   await phone.restart();
   await expect(page.getByText('You’re offline')).toBeVisible();
-  await expect(editor.getButton('Saves when you’re online')).toBeVisible();
+  await expect(getButton(page, 'Saves when you’re online')).toBeVisible();
 
   await phone.setOnline(true);
 
@@ -146,7 +148,7 @@ test('a dragged and cropped photo becomes the cover', async ({ server, openPhone
     hasProperty: true,
   });
   await getCard(page).click();
-  await editor.getButton('Edit').click();
+  await pressButton(page, 'Edit');
 
   const handle = page.getByTestId('photo-drag-handle-2');
   await handle.hover();
@@ -158,14 +160,14 @@ test('a dragged and cropped photo becomes the cover', async ({ server, openPhone
   }).toPass();
   await page.mouse.move(x + 20, y - height * 0.7, { steps: 10 });
   await page.mouse.up();
-  await expect(editor.getButton('Room of photo 1: Kitchen')).toBeVisible();
+  await expect(getButton(page, 'Room of photo 1: Kitchen')).toBeVisible();
   await editor.choosePhotoAction(1, 'Crop or rotate');
   await page.getByRole('radio', { name: 'Square' }).click();
-  await editor.getButton('Done').click();
+  await pressButton(page, 'Done');
   await expect(page.getByText('Ready to upload')).toBeVisible();
-  await editor.getButton('Save changes').click();
+  await pressButton(page, 'Save changes');
 
-  await expect(editor.getButton('Schedule viewing')).toBeVisible();
+  await expect(getButton(page, 'Schedule viewing')).toBeVisible();
   const { photos } = await readListing(server, { ownerId, propertyId: property.id });
   const upload = await server.firestore.doc(`uploads/${photos[0].id}`).get();
   expect(photos.map((photo) => photo.roomTag)).toEqual(['kitchen', 'livingRoom']);
@@ -173,27 +175,27 @@ test('a dragged and cropped photo becomes the cover', async ({ server, openPhone
 });
 
 test('an archived property is relisted', async ({ server, openPhone }) => {
-  const { page, editor } = await openLandlordPhone({ server, openPhone, hasProperty: true });
+  const { page } = await openLandlordPhone({ server, openPhone, hasProperty: true });
   await getCard(page).click();
-  await editor.getButton('More actions').click();
+  await pressButton(page, 'More actions');
   await page.getByRole('button', { name: /^Archive/ }).click();
 
-  await editor.getButton('Relist').click();
+  await pressButton(page, 'Relist');
 
-  await expect(editor.getButton('Schedule viewing')).toBeVisible();
+  await expect(getButton(page, 'Schedule viewing')).toBeVisible();
 });
 
 test('deleting the only property leaves the empty list', async ({ server, openPhone }) => {
-  const { page, editor, listProperties } = await openLandlordPhone({
+  const { page, listProperties } = await openLandlordPhone({
     server,
     openPhone,
     hasProperty: true,
   });
   await getCard(page).click();
 
-  await editor.getButton('More actions').click();
+  await pressButton(page, 'More actions');
   await page.getByRole('button', { name: /^Delete/ }).click();
-  await editor.getButton('Delete property').click();
+  await pressButton(page, 'Delete property');
 
   await expect(page.getByText('Add your first property')).toBeVisible();
   expect(await listProperties()).toEqual([]);

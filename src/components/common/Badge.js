@@ -5,10 +5,10 @@ import { Icon } from './Icon.js';
 
 /** `tone` is a key of the theme's `tones`; `overlay` is for use over a photo. */
 export function Badge({ label, tone = 'grey', icon, style }) {
-  const { text, fill } = tones[tone];
+  const { text, fill, border = 'transparent' } = tones[tone];
 
   return (
-    <View style={[styles.badge, { backgroundColor: fill }, style]}>
+    <View style={[styles.badge, { backgroundColor: fill, borderColor: border }, style]}>
       {icon ? <Icon name={icon} size={15} color={text} /> : null}
       <AppText variant="caption" weight="semibold" color={text} style={styles.label}>
         {label}
@@ -22,8 +22,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 10,
-    paddingVertical: spacing.xs,
+    paddingHorizontal: 9,
+    paddingVertical: 3,
+    borderWidth: 1,
     borderRadius: radii.pill,
   },
   label: { flexShrink: 1 },

@@ -10,6 +10,9 @@ import { colors, spacing } from '../../theme/index.js';
 import { ActionBar } from './ActionBar.js';
 import { LightStatusBar } from './LightStatusBar.js';
 
+/** The space under a focused input that keeps its error line above the footer and the keyboard. */
+const FIELD_ERROR_CLEARANCE = 48;
+
 /**
  * Safe areas, scrolling, the keyboard and the fixed action bar.
  * @param {object} props
@@ -71,7 +74,7 @@ export function Screen({
             ref={scrollRef}
             ScrollViewComponent={ScrollViewComponent}
             refreshControl={refreshControl}
-            bottomOffset={footerHeight + spacing.xl}
+            bottomOffset={footerHeight + FIELD_ERROR_CLEARANCE}
             extraKeyboardSpace={-bottomInset}
             bounces={!isEdgeToEdge}
             keyboardShouldPersistTaps="handled"

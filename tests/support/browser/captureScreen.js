@@ -58,7 +58,7 @@ async function listAccessibilityFindings(page) {
  */
 export async function captureScreen(page, name, { beforeCapture } = {}) {
   const originalDisplay = { viewport: page.viewportSize(), insets: {}, fontScale: 1 };
-  // Never detached: that would put an offline page back online. It ends with the page.
+  // Never detached: that would put an offline page back online, as a later reload does.
   const cdpSession = await page.context().newCDPSession(page);
   for (const [displayName, display] of Object.entries(DISPLAYS)) {
     await emulateDisplay(page, cdpSession, display);

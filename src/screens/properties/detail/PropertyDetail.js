@@ -47,8 +47,8 @@ export function PropertyDetail({ property, mediaQuery }) {
   }
 
   function handleScroll({ nativeEvent: { contentOffset } }) {
-    if (headerSize && pagerSize)
-      setIsPastPhotos(contentOffset.y > pagerSize.height - headerSize.height);
+    if (!headerSize || !pagerSize) return;
+    setIsPastPhotos(contentOffset.y > pagerSize.height - headerSize.height);
   }
 
   const footer = isOwner ? (

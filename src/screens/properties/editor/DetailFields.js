@@ -14,7 +14,6 @@ import { RoomCountField } from './RoomCountField.js';
 
 const NEXT_FIELD_PROPS = {
   enterKeyHint: 'next',
-  submitBehavior: 'submit',
   onSubmitEditing: () => KeyboardController.setFocusTo('next'),
 };
 
