@@ -45,10 +45,18 @@ export function createMediaImporter({ adapters, storage, localFiles }) {
     return assets.map(({ uri, name }) => ({ id: createId(), uri, name: toFileName(name) }));
   }
 
+  function startConversion(pickedFile, kind) {
+    const conversion = converter.importFile({ ...pickedFile, kind });
+    // It can reject before it is awaited, which must not count as unhandled.
+    conversion.catch(() => {});
+    return conversion;
+  }
+
   async function convertFiles(job, { onFile, onProgress }) {
     const { kind, maxCount, pickedFiles } = job;
     const files = [];
     const errors = [];
+    let nextConversion = null;
     await saveJob(job);
 
     for (const [index, pickedFile] of pickedFiles.entries()) {
@@ -58,8 +66,12 @@ export function createMediaImporter({ adapters, storage, localFiles }) {
         break;
       }
       onProgress?.({ doneCount: index, totalCount: pickedFiles.length });
+      const conversion = nextConversion ?? startConversion(pickedFile, kind);
+      // Queued now, so that the next file converts while this one is stored and rendered.
+      const isNextNeeded = index + 1 < pickedFiles.length && files.length + 1 < maxCount;
+      nextConversion = isNextNeeded ? startConversion(pickedFiles[index + 1], kind) : null;
       try {
-        const file = await converter.importFile({ ...pickedFile, kind });
+        const file = await conversion;
         await onFile?.(file);
         files.push(file);
       } catch (error) {

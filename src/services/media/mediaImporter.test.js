@@ -159,6 +159,20 @@ describe('limits', () => {
     expect(listNames(files)).toEqual(['0.jpg', '1.jpg']);
     expect(messages).toEqual(['A property can have up to 20 photos, so 3 weren’t added.']);
   });
+
+  test('stores no file beyond the limit', async () => {
+    await pickFiles(createPhotos(5), { maxCount: 2 });
+    expect(await readdir(path.join(directory, 'persistent/user'))).toHaveLength(2);
+  });
+
+  test('fills the slot of a damaged photo with the next one', async () => {
+    const [first, second, third] = createPhotos(3);
+    const selection = [first, { ...second, bytes: truncateBytes(jpegBytes) }, third];
+
+    const { files } = await pickFiles(selection, { maxCount: 2 });
+
+    expect(listNames(files)).toEqual(['0.jpg', '2.jpg']);
+  });
 });
 
 describe('cropImage', () => {
