@@ -21,6 +21,7 @@ export function UploadProgressBar({ progress, label, style }) {
       <Bar
         progress={progress ?? 0}
         indeterminate={isIndeterminate}
+        useNativeDriver
         width={null}
         height={BAR_HEIGHT}
         borderWidth={0}

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import {
   insertItem,
   listItems,
@@ -14,14 +15,27 @@ export function useDraftItems({ propertyId, items: draftItems }, kind) {
   const { propertyDrafts, adapters } = useServices();
   const items = listItems({ items: draftItems }, kind);
 
-  function moveItem(item, index) {
-    propertyDrafts.updateDraft(propertyId, (current) => insertItem(current, item, index));
-  }
+  const moveItem = useCallback(
+    (item, index) => {
+      propertyDrafts.updateDraft(propertyId, (current) => insertItem(current, item, index));
+    },
+    [propertyDrafts, propertyId],
+  );
+
+  /** Undo puts the item back at `index`. */
+  const removeItem = useCallback(
+    (item, index) => {
+      propertyDrafts.removeItem(propertyId, item).catch(showErrorToast);
+      showToast(REMOVAL_MESSAGES[kind], { label: 'Undo', onPress: () => moveItem(item, index) });
+    },
+    [propertyDrafts, propertyId, kind, moveItem],
+  );
 
   return {
     items,
     isFull: items.length === MAX_COUNT_BY_KIND[kind],
     moveItem,
+    removeItem,
     playHaptic: adapters.playHaptic,
     openSystemSettings: adapters.openSystemSettings,
     pickFiles: (source) => propertyDrafts.pickFiles(propertyId, { kind, source }),
@@ -29,12 +43,6 @@ export function useDraftItems({ propertyId, items: draftItems }, kind) {
 
     changeItem(item, changes) {
       propertyDrafts.updateDraft(propertyId, (current) => updateItem(current, item.id, changes));
-    },
-
-    removeItem(item) {
-      const index = items.findIndex(({ id }) => id === item.id);
-      propertyDrafts.removeItem(propertyId, item).catch(showErrorToast);
-      showToast(REMOVAL_MESSAGES[kind], { label: 'Undo', onPress: () => moveItem(item, index) });
     },
   };
 }

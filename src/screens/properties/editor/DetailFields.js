@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import {
@@ -17,7 +18,12 @@ const NEXT_FIELD_PROPS = {
   onSubmitEditing: () => KeyboardController.setFocusTo('next'),
 };
 
-export function DetailFields({ control, currencyOptions, registerField }) {
+/** Memoised, because the editor renders for every keystroke and imported file. */
+export const DetailFields = memo(function DetailFields({
+  control,
+  currencyOptions,
+  registerField,
+}) {
   return (
     <View style={styles.section}>
       <SectionHeader title="Details" style={styles.header} />
@@ -65,7 +71,7 @@ export function DetailFields({ control, currencyOptions, registerField }) {
       </Card>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   section: { gap: spacing.xs },

@@ -52,7 +52,7 @@ export function FloorplanSection({ draft, importState }) {
       label: 'Remove floorplan',
       icon: 'trash-can-outline',
       isDestructive: true,
-      onPress: () => editor.removeItem(menu.item),
+      onPress: () => editor.removeItem(menu.item, menu.index),
     },
   ];
 
@@ -72,7 +72,7 @@ export function FloorplanSection({ draft, importState }) {
               }
               onRename={() => nameSheet.open(floorplan)}
               onOpenMenu={() => menu.open(floorplan, index)}
-              onRemove={() => editor.removeItem(floorplan)}
+              onRemove={() => editor.removeItem(floorplan, index)}
             />
           ))}
         </ListCard>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { ROOM_LABELS } from '../../../../functions/domain/rooms.js';
@@ -10,12 +11,22 @@ import { MediaRow } from './MediaRow.js';
 
 export const DRAG_DELAY_MS = 120;
 
-/** Screen readers skip the drag handle: the menu has Make cover, Move up and Move down. */
-export function PhotoRow({ photo, index, onChooseRoom, onOpenMenu, onRemove }) {
+/**
+ * Each callback receives `(photo, index)`. Memoised, because an import adds up to 20 rows one by one.
+ * Screen readers skip the drag handle: the menu has Make cover, Move up and Move down.
+ */
+export const PhotoRow = memo(function PhotoRow({
+  photo,
+  index,
+  onChooseRoom,
+  onOpenMenu,
+  onRemove,
+}) {
   const startDrag = useReorderableDrag();
   const upload = useItemUpload(photo);
   const label = `photo ${index + 1}`;
   const roomLabel = ROOM_LABELS[photo.roomTag];
+  const openMenu = () => onOpenMenu(photo, index);
 
   const leading = (
     <>
@@ -29,7 +40,7 @@ export function PhotoRow({ photo, index, onChooseRoom, onOpenMenu, onRemove }) {
       >
         <Icon name="drag-vertical" size={22} />
       </Pressable>
-      <PressableArea aria-label={`Edit ${label}`} onPress={onOpenMenu} style={styles.preview}>
+      <PressableArea aria-label={`Edit ${label}`} onPress={openMenu} style={styles.preview}>
         <StoredImage
           storageKey={photo.storageKey}
           localFile={photo.localFile}
@@ -48,15 +59,15 @@ export function PhotoRow({ photo, index, onChooseRoom, onOpenMenu, onRemove }) {
         label: `Room of ${label}: ${roomLabel ?? 'none'}`,
         icon: 'chevron-down',
         color: roomLabel ? undefined : colors.primary,
-        onPress: onChooseRoom,
+        onPress: () => onChooseRoom(photo, index),
       }}
       upload={upload}
-      onOpenMenu={onOpenMenu}
-      onRemove={onRemove}
+      onOpenMenu={openMenu}
+      onRemove={() => onRemove(photo, index)}
       style={styles.row}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { borderTopWidth: 1, borderTopColor: colors.cardBorder },

@@ -62,7 +62,7 @@ export const PhotoSection = memo(function PhotoSection({
       label: 'Remove photo',
       icon: 'trash-can-outline',
       isDestructive: true,
-      onPress: () => editor.removeItem(menu.item),
+      onPress: () => editor.removeItem(menu.item, menu.index),
     },
   ];
 
@@ -85,9 +85,9 @@ export const PhotoSection = memo(function PhotoSection({
               <PhotoRow
                 photo={item}
                 index={index}
-                onChooseRoom={() => roomSheet.open(item, index)}
-                onOpenMenu={() => menu.open(item, index)}
-                onRemove={() => editor.removeItem(item)}
+                onChooseRoom={roomSheet.open}
+                onOpenMenu={menu.open}
+                onRemove={editor.removeItem}
               />
             )}
             onReorder={handleReorder}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 /** A sheet about one item. `item` and `index` outlast `close`, while the sheet fades out. */
 export function useItemSheet() {
@@ -6,7 +6,7 @@ export function useItemSheet() {
 
   return {
     ...state,
-    open: (item, index) => setState({ isVisible: true, item, index }),
+    open: useCallback((item, index) => setState({ isVisible: true, item, index }), []),
     close: () => setState((current) => ({ ...current, isVisible: false })),
   };
 }

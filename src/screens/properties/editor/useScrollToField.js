@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { spacing } from '../../../theme/index.js';
 
@@ -21,9 +21,12 @@ export function useScrollToField() {
     scrollRef,
     contentRef,
 
-    registerField: (name) => (view) => {
-      fieldViewsRef.current[name] = view;
-    },
+    registerField: useCallback(
+      (name) => (view) => {
+        fieldViewsRef.current[name] = view;
+      },
+      [],
+    ),
 
     scrollToFirstField(names) {
       Keyboard.dismiss();
