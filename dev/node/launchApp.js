@@ -7,6 +7,7 @@ import { connectFirebase } from '../stack/connectFirebase.js';
 import { createSimulatedDevice } from '../stack/simulatedDevice.js';
 import { createNodeAdapters } from './adapters.js';
 import { createMemoryStorage } from './memoryStorage.js';
+import { startStreamRecovery } from './streamRecovery.js';
 
 function waitForSessionRestore(session) {
   return new Promise((resolve) => {
@@ -27,6 +28,10 @@ export async function launchApp({ addresses, adapters, directory, storageEntries
 
   const simulatedDevice = createSimulatedDevice(launchState);
   const { controls } = simulatedDevice;
+  const stopStreamRecovery = startStreamRecovery({
+    firestore: firebase.firestore,
+    isOnline: controls.isOnline,
+  });
   const asyncStorage = createMemoryStorage(storageEntries);
   const services = createServices({
     firebase,
@@ -41,6 +46,7 @@ export async function launchApp({ addresses, adapters, directory, storageEntries
   await waitForSessionRestore(services.session);
 
   async function kill() {
+    stopStreamRecovery();
     asyncStorage.close();
     services.session.getState().userServices?.stop();
     await deleteApp(firebase.app);
