@@ -3,7 +3,7 @@ import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
 const CORRUPT_STREAM_MESSAGE = 'Received message larger than max';
 
-/** The SDK has one log for all clients, which does not say whose stream was hit. */
+/** The SDK has one log for all clients, and its entries do not identify the client. */
 const reconnectCallbacks = new Set();
 
 function handleLog({ message }) {

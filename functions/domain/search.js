@@ -7,7 +7,7 @@ function normalizeText(text) {
 
 /**
  * The `items` whose `getText(item)` has every word of `searchText`, ignoring case and accents.
- * Those with the words side by side come first: "flat 14" must not drown in the flats at number 14.
+ * Phrase matches sort first: for "flat 14", "Flat 14" precedes "Flat 2, 14 Tallow Mews".
  */
 export function searchItems(items, searchText, getText) {
   const words = normalizeText(searchText).split(/\s+/).filter(Boolean);
